@@ -4,7 +4,7 @@ import type { Word } from '@/types/content';
 import type { Verdict } from '@/types/session';
 
 import { longForms, spellOutSigns, toAmerican } from './spellings';
-import { MAX_TYPED_LENGTH, findForms, fold, wordsOf } from './text';
+import { MAX_TYPED_LENGTH, findForms, fold, plainText, wordsOf } from './text';
 
 const ALMOST_FROM_LETTERS = 6;
 const PRODUCTION_MIN_WORDS = 4;
@@ -56,7 +56,7 @@ function compareSpelling(target: string, typed: string): Verdict {
 
 function compare(target: string, typed: string): Verdict[] {
   const wanted = wordsOf(target);
-  if (!isSentence(target)) return [compareSpelling(wanted.join(' '), wordsOf(typed).join(' '))];
+  if (!isSentence(target)) return [compareSpelling(wanted.join(' '), plainText(typed))];
   const given = respell(wanted, typed);
   return given.length === wanted.length ? wanted.map((word, at) => compareSpelling(word, given[at] ?? '')) : ['wrong'];
 }

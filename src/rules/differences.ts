@@ -3,7 +3,7 @@ import { diffArrays } from 'diff';
 import type { Segment } from '@/types/session';
 
 import { isSentence, respell } from './answers';
-import { fold, markWords, wordsOf } from './text';
+import { fold, markWords, plainText, wordsOf } from './text';
 
 /** The positions in `target` that `typed` lacks. Where it only has too much, the position that follows. */
 function differingPositions(target: string[], typed: string[]): Set<number> {
@@ -28,6 +28,6 @@ export function markDifferences(target: string, typed: string): Segment[] {
   }
   const letters = [...target];
   const plain = letters.map((letter) => fold(letter).replace('-', ' '));
-  const positions = differingPositions(plain, [...wordsOf(typed).join(' ')]);
+  const positions = differingPositions(plain, [...plainText(typed)]);
   return letters.map((text, at) => ({ text, marked: positions.has(at) }));
 }

@@ -19,6 +19,10 @@ export function wordsOf(text: string): string[] {
   return fold(text).match(WORD) ?? [];
 }
 
+export function plainText(text: string): string {
+  return wordsOf(text).join(' ');
+}
+
 /** Cuts course text into segments, marking the words at the given positions in `wordsOf(text)`. */
 export function markWords(text: string, positions: ReadonlySet<number>): Segment[] {
   const segments: Segment[] = [];

@@ -1,8 +1,6 @@
-import type { Word } from '@/types/content';
+import type { WordListing } from '@/types/content';
 
 import { MAX_TYPED_LENGTH, fold } from './text';
-
-export type WordListing = Pick<Word, 'id' | 'lemma' | 'pos' | 'meaning' | 'forms' | 'alsoAccept'>;
 
 function plain(text: string): string {
   return fold(text)

@@ -31,6 +31,9 @@ export const wordSchema = z.object({
 });
 export type Word = z.infer<typeof wordSchema>;
 
+export const wordListingSchema = z.pick(wordSchema, { id: true, lemma: true, pos: true, meaning: true, forms: true, alsoAccept: true });
+export type WordListing = z.infer<typeof wordListingSchema>;
+
 export const phraseSchema = z.object({
   id: z.string(),
   categoryId: z.string(),

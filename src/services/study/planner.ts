@@ -1,0 +1,37 @@
+import { dayOf } from '@/rules/days';
+import { buildPlan } from '@/rules/plan';
+import { choosePlanPhrases } from '@/rules/planPhrases';
+import { choosePlanWords } from '@/rules/planWords';
+import type { DailyPlan } from '@/types/plan';
+import type { Settings } from '@/types/progress';
+
+import type { Sql } from '../database/connection';
+import { keepTaught, readLevelWordIds, readLinkedPhrases, readWords } from '../database/content';
+import { addPlan, readCards, readPlan } from '../database/progress';
+import { byId } from './material';
+
+export interface Learner extends Pick<Settings, 'level' | 'dailyCount'> {
+  premium: boolean;
+  /** Lets the simulation measure what refreshers are worth. */
+  refreshersPerNewWord?: number;
+}
+
+async function makePlan(content: Sql, sql: Sql, learner: Learner, now: Date): Promise<DailyPlan> {
+  const { level, dailyCount, premium, refreshersPerNewWord } = learner;
+  const cards = await keepTaught(content, await readCards(sql, 'word', now));
+  const chosen = choosePlanWords(await readLevelWordIds(content, level), cards, dailyCount, now, refreshersPerNewWord);
+  const words = await readWords(content, [chosen.focus, chosen.extraReview, chosen.review, chosen.refreshers].flat());
+  const linked = await readLinkedPhrases(content, chosen.focus, premium);
+  const phraseCards = await readCards(sql, 'phrase', now, [...byId(linked).keys()]);
+  const phrases = choosePlanPhrases(linked, phraseCards, chosen.focus, level, now);
+  return buildPlan({ date: dayOf(now), level, chosen, words: byId(words), phrases });
+}
+
+/** The day's stored plan, built first if this is the first open of the day. */
+export async function planFor(content: Sql, sql: Sql, learner: Learner, now: Date): Promise<DailyPlan> {
+  const stored = await readPlan(sql, dayOf(now));
+  if (stored) return stored;
+  const plan = await makePlan(content, sql, learner, now);
+  await addPlan(sql, plan);
+  return plan;
+}
