@@ -11,7 +11,7 @@ export const LONGEST_ITEM_MS = 60_000;
 const CHOICE_SECONDS = 7;
 const SECONDS = { flashcard: 10, typing: 13, dictation: 13, phraseOrder: 20, review: 6, recap: 4 };
 
-function secondsFor(kind: ItemKind): number {
+export function secondsFor(kind: ItemKind): number {
   return (SECONDS as Partial<Record<ItemKind, number>>)[kind] ?? CHOICE_SECONDS;
 }
 
