@@ -7,12 +7,13 @@ import type { Level } from '@/types/content';
 import type { DailyCount } from '@/types/progress';
 import type { Drill } from '@/types/session';
 
+import { batchedStudy } from './batchedStudy';
 import { createLearner } from './learner';
 import { openNodeDatabases } from './nodeDatabases';
 
 const PLAN_HOUR = 8;
 const DRILL_HOUR = 9;
-const DAYS_BETWEEN_DRILLS = 4;
+const DAYS_BETWEEN_DRILLS = 7;
 const DRILL_KINDS = [
   'typing',
   'phraseQuiz',
@@ -41,7 +42,7 @@ export async function writeHistory(file: string, options: HistoryOptions): Promi
   const { days, lastDay, level = 'A1', dailyCount = 10, seed = 1 } = options;
   const databases = await openNodeDatabases();
   const categoryIds = (await readCategories(databases.content)).map(({ id }) => id);
-  const learner = createLearner(databases, { level, dailyCount, premium: false }, seed);
+  const learner = createLearner(batchedStudy(databases), { level, dailyCount, premium: false }, seed);
 
   for (const [index, day] of daysUpTo(dayOf(lastDay), days).entries()) {
     await learner.playPlan(timeOn(day, PLAN_HOUR));

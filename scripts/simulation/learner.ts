@@ -8,12 +8,27 @@ import type { Databases } from '@/services/database/databases';
 import { openDrillSession } from '@/services/study/drills';
 import { openPlanSession } from '@/services/study/planSession';
 import type { Learner } from '@/services/study/planner';
-import { recordAnswer } from '@/services/study/recorder';
+import { recordAnswer, type Answer } from '@/services/study/recorder';
 import { LEVELS, type Level } from '@/types/content';
 import type { Drill, Session } from '@/types/session';
 
 import { createMemory, type Memory } from './memory';
 import { replyTo } from './replies';
+
+/** Where a learner's sessions come from, and where the answers go. */
+export interface Study {
+  openPlan(learner: Learner, now: Date): Promise<Session>;
+  openDrill(drill: Drill, learner: Learner, now: Date): Promise<Session | null>;
+  record(session: Session, answer: Answer): Promise<Session>;
+}
+
+export function appStudy(databases: Databases): Study {
+  return {
+    openPlan: (learner, now) => openPlanSession(databases, learner, now),
+    openDrill: (drill, learner, now) => openDrillSession(databases, drill, learner, now),
+    record: async (session, answer) => (await recordAnswer(databases.progress, session, answer)).session,
+  };
+}
 
 export interface SimulatedLearner {
   readonly memory: Memory;
@@ -28,8 +43,8 @@ export function seededRandom(seed: number): () => number {
   return () => uniformFloat64(generator);
 }
 
-/** A learner whose memory is FSRS, and who studies through the app's own services. */
-export function createLearner(databases: Databases, settings: Learner, seed: number): SimulatedLearner {
+/** A learner whose memory is FSRS. */
+export function createLearner(study: Study, settings: Learner, seed: number): SimulatedLearner {
   const memory = createMemory(seededRandom(seed));
   let learner = settings;
 
@@ -43,7 +58,7 @@ export function createLearner(databases: Databases, settings: Learner, seed: num
       const reply = replyTo(item, session, item.kind === 'flashcard' || memory.meet(item.itemId, day));
       const activeMs = secondsFor(item.kind) * 1000;
       at = new Date(at.getTime() + activeMs);
-      ({ session } = await recordAnswer(databases.progress, session, { place, reply, activeMs, at }));
+      session = await study.record(session, { place, reply, activeMs, at });
     }
     return session;
   }
@@ -52,14 +67,14 @@ export function createLearner(databases: Databases, settings: Learner, seed: num
     memory,
     level: () => learner.level,
     async playPlan(start) {
-      const session = await play(await openPlanSession(databases, learner, start));
+      const session = await play(await study.openPlan(learner, start));
       const levelComplete = !session.steps[0]?.items.some((item) => item.kind === 'flashcard');
       const nextLevel = LEVELS[LEVELS.indexOf(learner.level) + 1];
       if (levelComplete && nextLevel) learner = { ...learner, level: nextLevel };
       return session;
     },
     async playDrill(drill, start) {
-      const session = await openDrillSession(databases, drill, learner, start);
+      const session = await study.openDrill(drill, learner, start);
       if (session) await play(session);
     },
   };

@@ -35,7 +35,7 @@ function sameSpeech(target: string[], at: number, typed: string[], from: number)
 export function respell(target: string[], text: string): string[] {
   const typed = wordsOf(spellOutSigns(fold(text)));
   const result: string[] = [];
-  for (let from = 0; from < typed.length; ) {
+  for (let from = 0; from < typed.length;) {
     // The neighbors keep a variant recognized after a word was added or left out.
     const [match] = [0, 1, -1].flatMap((shift) => {
       const at = result.length + shift;
@@ -58,7 +58,9 @@ function compare(target: string, typed: string): Verdict[] {
   const wanted = wordsOf(target);
   if (!isSentence(target)) return [compareSpelling(wanted.join(' '), plainText(typed))];
   const given = respell(wanted, typed);
-  return given.length === wanted.length ? wanted.map((word, at) => compareSpelling(word, given[at] ?? '')) : ['wrong'];
+  return given.length === wanted.length
+    ? wanted.map((word, at) => compareSpelling(word, given[at] ?? ''))
+    : ['wrong'];
 }
 
 /** Punctuation inside a word may stand for a space or for nothing: "check-in", "check in", "checkin". */
@@ -66,11 +68,19 @@ function readings(text: string): string[] {
   return [text, fold(text).replace(/([\p{L}\p{N}])[^\p{L}\p{N}\s']+(?=[\p{L}\p{N}])/gu, '$1')];
 }
 
-export function checkTyped(target: string, typed: string, alsoAccept: readonly string[] = []): { verdict: Verdict } {
+export function checkTyped(
+  target: string,
+  typed: string,
+  alsoAccept: readonly string[] = [],
+): { verdict: Verdict } {
   if (typed.length > MAX_TYPED_LENGTH) return { verdict: 'wrong' };
-  const ranks = [target, ...alsoAccept].flatMap(readings).flatMap((wanted) =>
-    readings(typed).map((given) => Math.max(...compare(wanted, given).map((part) => BEST_FIRST.indexOf(part)))),
-  );
+  const ranks = [target, ...alsoAccept]
+    .flatMap(readings)
+    .flatMap((wanted) =>
+      readings(typed).map((given) =>
+        Math.max(...compare(wanted, given).map((part) => BEST_FIRST.indexOf(part))),
+      ),
+    );
   return { verdict: BEST_FIRST[Math.min(...ranks)] ?? 'wrong' };
 }
 
@@ -92,5 +102,7 @@ export function productionProblem(word: Word, text: string): InputProblem | null
   if ([words, words.map(toAmerican)].every((spelled) => findForms(spelled, forms, slack).length === 0)) {
     return 'wordMissing';
   }
-  return word.examples.some((example) => checkTyped(example, text).verdict !== 'wrong') ? 'copiedExample' : null;
+  return word.examples.some((example) => checkTyped(example, text).verdict !== 'wrong')
+    ? 'copiedExample'
+    : null;
 }

@@ -57,10 +57,19 @@ function earnsStep(card: Card, grade: Grade, now: Date): boolean {
 /** Applies an answer. A card advances at most once a day, and lapses at most once a day. */
 export function meetCard(card: Card, grade: Grade | null, scored: boolean, now: Date): Card {
   const result = scored ? String(Number(grade !== 'again')) : '';
-  const met = { ...card, lastMetAt: now, recentResults: (card.recentResults + result).slice(-RECENT_RESULTS_KEPT) };
+  const met = {
+    ...card,
+    lastMetAt: now,
+    recentResults: (card.recentResults + result).slice(-RECENT_RESULTS_KEPT),
+  };
   if (grade === null || !earnsStep(card, grade, now)) return met;
   const today = dayOf(now);
-  return { ...met, ...gradeCard(met, grade, now), gradedOn: today, lapsedOn: grade === 'again' ? today : card.lapsedOn };
+  return {
+    ...met,
+    ...gradeCard(met, grade, now),
+    gradedOn: today,
+    lapsedOn: grade === 'again' ? today : card.lapsedOn,
+  };
 }
 
 /**

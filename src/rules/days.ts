@@ -6,7 +6,9 @@ export const DAY_MS = 86_400_000;
 const PLAN_CLOSES_AT_HOUR = 4;
 
 export function dayOf(time: Date): Day {
-  return dayjs(time).format('YYYY-MM-DD');
+  // Every answer needs this several times, and dayjs is slow to format.
+  const twoDigits = (value: number): string => String(value).padStart(2, '0');
+  return `${time.getFullYear()}-${twoDigits(time.getMonth() + 1)}-${twoDigits(time.getDate())}`;
 }
 
 /** Built from local date parts, so the wall-clock time holds across DST. */

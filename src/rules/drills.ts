@@ -24,18 +24,35 @@ const SPEED_TEST_ROUNDS = 8;
 export const MATCHING_CANDIDATES = 24;
 
 /** Words already met, the longest unpracticed first, topped up with the level's next words. */
-export function drillWordIds(cards: readonly Card[], levelWordIds: readonly string[], count: number): string[] {
+export function drillWordIds(
+  cards: readonly Card[],
+  levelWordIds: readonly string[],
+  count: number,
+): string[] {
   return [...new Set([...idsOf(longestUnmetFirst(cards)), ...levelWordIds])].slice(0, count);
 }
 
 export function everyItemFor(word: Word, shuffle: Shuffle): Item[] {
-  const kinds: WordItemKind[] = ['flashcard', 'imageToWord', 'quiz', 'listening', 'cloze', 'typing', 'dictation', 'production'];
-  return kinds.filter((kind) => kind !== 'imageToWord' || word.imageAsset).map((kind) => wordItem(kind, word, shuffle));
+  const kinds: WordItemKind[] = [
+    'flashcard',
+    'imageToWord',
+    'quiz',
+    'listening',
+    'cloze',
+    'typing',
+    'dictation',
+    'production',
+  ];
+  return kinds
+    .filter((kind) => kind !== 'imageToWord' || word.imageAsset)
+    .map((kind) => wordItem(kind, word, shuffle));
 }
 
 export function speedTestItems(words: readonly Word[], shuffle: Shuffle): Item[] {
   const order = shuffle(words);
-  return Array.from({ length: SPEED_TEST_ROUNDS }, () => order.map((word) => wordItem('speedTest', word, shuffle))).flat();
+  return Array.from({ length: SPEED_TEST_ROUNDS }, () =>
+    order.map((word) => wordItem('speedTest', word, shuffle)),
+  ).flat();
 }
 
 /** Words of one lesson have been checked against each other; across lessons, a shared part of speech and wording is a warning. */
@@ -43,7 +60,8 @@ function clearlyDiffer(a: Word, b: Word): boolean {
   if (a.lessonId === b.lessonId) return a.quizRivalIds.includes(b.id);
   const [meaningA, meaningB] = [wordsOf(a.meaning), wordsOf(b.meaning)];
   const namesOther = findForms(meaningA, b.forms).length + findForms(meaningB, a.forms).length > 0;
-  const sharesWording = a.pos === b.pos && meaningA.some((word) => word.length > 3 && meaningB.includes(word));
+  const sharesWording =
+    a.pos === b.pos && meaningA.some((word) => word.length > 3 && meaningB.includes(word));
   return a.lemma !== b.lemma && !namesOther && !sharesWording;
 }
 
@@ -55,7 +73,12 @@ export function matchingItems(candidates: readonly Word[], shuffle: Shuffle): It
   return shuffle(ids).map((itemId) => ({ kind: 'matching', itemId, options }));
 }
 
-export function weakSpotItem(word: Word | undefined, phrase: Phrase | undefined, index: number, shuffle: Shuffle): Item | null {
+export function weakSpotItem(
+  word: Word | undefined,
+  phrase: Phrase | undefined,
+  index: number,
+  shuffle: Shuffle,
+): Item | null {
   if (word) return wordItem(index % 2 === 0 ? 'cloze' : 'typing', word, shuffle);
   return phrase ? phraseOrderItem(phrase, shuffle) : null;
 }

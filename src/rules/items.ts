@@ -25,14 +25,21 @@ export function wordItem(kind: WordItemKind, word: Word, shuffle: Shuffle): Item
   const item: Item = { kind, itemId: word.id };
   if (kind === 'cloze' || kind === 'imageToWord') item.options = shuffle([word.lemma, ...word.distractors]);
   else if (asksForMeaning(kind)) {
-    item.options = shuffle([word.id, ...shuffle(word.quizRivalIds.slice(0, WRONG_OPTIONS + 1)).slice(0, WRONG_OPTIONS)]);
+    item.options = shuffle([
+      word.id,
+      ...shuffle(word.quizRivalIds.slice(0, WRONG_OPTIONS + 1)).slice(0, WRONG_OPTIONS),
+    ]);
   }
   return item;
 }
 
 export function phraseOrderItem(phrase: Phrase, shuffle: Shuffle): Item {
   const tiles = shuffle(phrase.text.split(' '));
-  return { kind: 'phraseOrder', itemId: phrase.id, options: tiles.join(' ') === phrase.text ? tiles.reverse() : tiles };
+  return {
+    kind: 'phraseOrder',
+    itemId: phrase.id,
+    options: tiles.join(' ') === phrase.text ? tiles.reverse() : tiles,
+  };
 }
 
 /** The word that a phrase quiz hides: the longest, which usually carries the meaning. */

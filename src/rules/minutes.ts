@@ -25,10 +25,14 @@ export function minutesLeft(steps: readonly Step[]): number {
 /** A plan's length on the first day, and on a day with every review and refresher taken. */
 export function planMinutes(dailyCount: number): { least: number; most: number } {
   const base =
-    dailyCount * (SECONDS.flashcard + 2 * CHOICE_SECONDS + SECONDS.typing) + PHRASES_PER_PLAN * SECONDS.phraseOrder;
+    dailyCount * (SECONDS.flashcard + 2 * CHOICE_SECONDS + SECONDS.typing) +
+    PHRASES_PER_PLAN * SECONDS.phraseOrder;
   const refresherSeconds = (CHOICE_SECONDS + SECONDS.typing) / 2;
   const reviews = REVIEW_LIMIT * SECONDS.review + REFRESHERS_PER_NEW_WORD * dailyCount * refresherSeconds;
-  return { least: Math.round((base + dailyCount * SECONDS.recap) / 60), most: Math.ceil((base + reviews) / 60) };
+  return {
+    least: Math.round((base + dailyCount * SECONDS.recap) / 60),
+    most: Math.ceil((base + reviews) / 60),
+  };
 }
 
 /** Whole minutes for display. Any study at all shows as at least one. */

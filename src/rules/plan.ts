@@ -39,7 +39,10 @@ function stepItems({ chosen, words, phrases }: PlanMaterial, shuffle: Shuffle): 
     ? ask(wordsFor(chosen.extraReview), () => 'review').map(asDue)
     : ask(focus, () => 'flashcard');
   const recognize = shuffle(ask(focus, (word) => (word.imageAsset ? 'imageToWord' : 'quiz')));
-  const inContext = shuffle([...ask(focus, () => 'cloze'), ...refreshers.filter((item) => item.kind === 'cloze')]);
+  const inContext = shuffle([
+    ...ask(focus, () => 'cloze'),
+    ...refreshers.filter((item) => item.kind === 'cloze'),
+  ]);
   const spell = shuffle([
     ...ask(shuffle(focus), (_, index) => (index % 2 === 0 ? 'typing' : 'dictation')),
     ...refreshers.filter((item) => item.kind !== 'cloze'),

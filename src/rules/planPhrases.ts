@@ -29,7 +29,10 @@ export function choosePlanPhrases(
     };
   });
   return ranked
-    .sort((a, b) => a.unfit - b.unfit || b.hasWord - a.hasWord || a.lastMet - b.lastMet || a.levelsAway - b.levelsAway)
+    .sort(
+      (a, b) =>
+        a.unfit - b.unfit || b.hasWord - a.hasWord || a.lastMet - b.lastMet || a.levelsAway - b.levelsAway,
+    )
     .slice(0, PHRASES_PER_PLAN)
     .map(({ phrase }) => phrase);
 }

@@ -16,7 +16,11 @@ export interface PlanWords {
   refreshers: string[];
 }
 
-export function nextNewWords(levelWordIds: readonly string[], cards: readonly Card[], count: number): string[] {
+export function nextNewWords(
+  levelWordIds: readonly string[],
+  cards: readonly Card[],
+  count: number,
+): string[] {
   const cardOf = byItemId(cards);
   return levelWordIds.filter((id) => !isStudied(cardOf.get(id))).slice(0, count);
 }
@@ -41,5 +45,11 @@ export function choosePlanWords(
   const refreshers = due.splice(0, refreshersPerNewWord * dailyCount);
   if (!levelComplete) return { levelComplete, focus: fresh, extraReview: [], review, refreshers };
   const focus = weakWords(cards, new Set([...review, ...extraDue, ...refreshers]), dailyCount);
-  return { levelComplete, focus, extraReview: [...extraDue, ...focus].slice(0, dailyCount), review, refreshers };
+  return {
+    levelComplete,
+    focus,
+    extraReview: [...extraDue, ...focus].slice(0, dailyCount),
+    review,
+    refreshers,
+  };
 }

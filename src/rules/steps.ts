@@ -43,7 +43,9 @@ function withRetry(items: readonly Item[], missed: Item): Item[] {
   const retry: Item = { ...missed, ...(options && { options }), retry: (missed.retry ?? 0) + 1 };
   const fitsAt = (at: number): boolean =>
     items[at - 1]?.itemId !== missed.itemId && items[at]?.itemId !== missed.itemId;
-  const lastOpenSlots = [0, 1, 2].map((back) => items.length - back).filter((at) => items.slice(at).every(isOpen));
+  const lastOpenSlots = [0, 1, 2]
+    .map((back) => items.length - back)
+    .filter((at) => items.slice(at).every(isOpen));
   const at = lastOpenSlots.find(fitsAt) ?? items.length;
   return [...items.slice(0, at), retry, ...items.slice(at)];
 }
@@ -62,7 +64,9 @@ export function skipItems(steps: readonly Step[], shouldSkip: (item: Item) => bo
   return steps.map((step) =>
     withItems(
       step,
-      step.items.map((item): Item => (isOpen(item) && shouldSkip(item) ? { ...item, outcome: 'skipped' } : item)),
+      step.items.map((item): Item =>
+        isOpen(item) && shouldSkip(item) ? { ...item, outcome: 'skipped' } : item,
+      ),
     ),
   );
 }

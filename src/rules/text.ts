@@ -37,11 +37,16 @@ export function markWords(text: string, positions: ReadonlySet<number>): Segment
 
 /** Where `parts` stand in `words`, with at most `slack` other words before the last part. */
 function positionsOf(words: readonly string[], parts: readonly string[], slack: number): number[] {
-  const matches = (at: number, part: string | undefined): boolean => words[at] === part || words[at] === `${part}'s`;
+  const matches = (at: number, part: string | undefined): boolean =>
+    words[at] === part || words[at] === `${part}'s`;
   const head = parts.slice(0, -1);
   return words.flatMap((_, start) => {
     if (!head.every((part, offset) => matches(start + offset, part))) return [];
-    for (let last = start + head.length; last <= start + head.length + (head.length > 0 ? slack : 0); last += 1) {
+    for (
+      let last = start + head.length;
+      last <= start + head.length + (head.length > 0 ? slack : 0);
+      last += 1
+    ) {
       if (matches(last, parts.at(-1))) return [...head.map((_part, offset) => start + offset), last];
     }
     return [];

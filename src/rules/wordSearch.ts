@@ -9,7 +9,9 @@ function plain(text: string): string {
 }
 
 /** Exact spellings first, then beginnings, then parts of a word, then meanings. Inflected forms count. */
-export function createWordSearch<Entry extends WordListing>(entries: readonly Entry[]): (query: string) => Entry[] {
+export function createWordSearch<Entry extends WordListing>(
+  entries: readonly Entry[],
+): (query: string) => Entry[] {
   const index = entries.map((entry) => ({
     entry,
     spellings: [...entry.forms, ...entry.alsoAccept].map(plain),

@@ -30,7 +30,9 @@ export function readCategories(content: Sql): Promise<Category[]> {
 
 /** In course order. */
 export function readLevelWordIds(content: Sql, level: Level): Promise<string[]> {
-  return select(content, z.string(), 'SELECT json_quote(id) FROM words WHERE level = ? ORDER BY rowid', [level]);
+  return select(content, z.string(), 'SELECT json_quote(id) FROM words WHERE level = ? ORDER BY rowid', [
+    level,
+  ]);
 }
 
 export function readWordListings(content: Sql, level: Level): Promise<WordListing[]> {
@@ -40,12 +42,14 @@ export function readWordListings(content: Sql, level: Level): Promise<WordListin
 
 /** In the order of the ids. An id that the course lacks is left out. */
 export function readWords(content: Sql, ids: readonly string[]): Promise<Word[]> {
-  const query = 'SELECT record FROM json_each(?) AS wanted JOIN words ON words.id = wanted.value ORDER BY wanted.key';
+  const query =
+    'SELECT record FROM json_each(?) AS wanted JOIN words ON words.id = wanted.value ORDER BY wanted.key';
   return select(content, wordSchema, query, [JSON.stringify(ids)]);
 }
 
 export function readWordsSpelled(content: Sql, text: string): Promise<Word[]> {
-  const query = 'SELECT record FROM spellings JOIN words ON words.rowid = word WHERE spelling = ? ORDER BY word';
+  const query =
+    'SELECT record FROM spellings JOIN words ON words.rowid = word WHERE spelling = ? ORDER BY word';
   return select(content, wordSchema, query, [plainText(text)]);
 }
 
@@ -53,12 +57,19 @@ export function readWordsSpelled(content: Sql, text: string): Promise<Word[]> {
 export async function keepTaught(content: Sql, cards: readonly Card[]): Promise<Card[]> {
   const query = `SELECT json_quote(value) FROM json_each(?)
     WHERE value NOT IN (SELECT id FROM words) AND value NOT IN (SELECT id FROM phrases)`;
-  const missing = new Set(await select(content, z.string(), query, [JSON.stringify(cards.map((card) => card.itemId))]));
+  const missing = new Set(
+    await select(content, z.string(), query, [JSON.stringify(cards.map((card) => card.itemId))]),
+  );
   return cards.filter((card) => !missing.has(card.itemId));
 }
 
 /** Every read of sentences goes through here, so a locked one can't reach any screen. */
-function selectPhrases(content: Sql, premium: boolean, rest: string, values: readonly SqlValue[]): Promise<Phrase[]> {
+function selectPhrases(
+  content: Sql,
+  premium: boolean,
+  rest: string,
+  values: readonly SqlValue[],
+): Promise<Phrase[]> {
   const open = `SELECT rowid AS position, * FROM phrases WHERE premium = 0 OR ${!isLocked('allSentences', premium)}`;
   return select(content, phraseSchema, `SELECT record FROM (${open}) AS phrase ${rest}`, values);
 }
@@ -73,14 +84,25 @@ export function readCategoryPhrases(content: Sql, categoryId: string, premium: b
   return selectPhrases(content, premium, 'WHERE categoryId = ? ORDER BY position', [categoryId]);
 }
 
-export function readRandomPhrases(content: Sql, levels: readonly Level[], count: number, premium: boolean): Promise<Phrase[]> {
+export function readRandomPhrases(
+  content: Sql,
+  levels: readonly Level[],
+  count: number,
+  premium: boolean,
+): Promise<Phrase[]> {
   const rest = `WHERE record ->> 'level' ${IN_LIST} ORDER BY random() LIMIT ?`;
   return selectPhrases(content, premium, rest, [JSON.stringify(levels), count]);
 }
 
-export function readLinkedPhrases(content: Sql, wordIds: readonly string[], premium: boolean): Promise<Phrase[]> {
+export function readLinkedPhrases(
+  content: Sql,
+  wordIds: readonly string[],
+  premium: boolean,
+): Promise<Phrase[]> {
   const linked = `SELECT links.phrase FROM links JOIN words ON words.rowid = links.word WHERE words.id ${IN_LIST}`;
-  return selectPhrases(content, premium, `WHERE position IN (${linked}) ORDER BY position`, [JSON.stringify(wordIds)]);
+  return selectPhrases(content, premium, `WHERE position IN (${linked}) ORDER BY position`, [
+    JSON.stringify(wordIds),
+  ]);
 }
 
 export async function searchPhrases(content: Sql, text: string, premium: boolean): Promise<Phrase[]> {
@@ -88,7 +110,8 @@ export async function searchPhrases(content: Sql, text: string, premium: boolean
   // Quoted, a word is only ever text to FTS5, and wordsOf lets no double quote through.
   const match = wordsOf(text).map((word) => `"${word}"*`);
   if (match.length === 0) return [];
-  const hits = 'SELECT rowid AS hit, rank FROM phrase_search WHERE phrase_search MATCH ? ORDER BY rank LIMIT ?';
+  const hits =
+    'SELECT rowid AS hit, rank FROM phrase_search WHERE phrase_search MATCH ? ORDER BY rank LIMIT ?';
   return selectPhrases(content, premium, `JOIN (${hits}) ON position = hit ORDER BY rank`, [
     match.join(' '),
     MOST_SEARCH_RESULTS,

@@ -28,7 +28,10 @@ export async function readPlanMinutes(sql: Sql, day: Day): Promise<number> {
   return row?.minutes ?? 0;
 }
 
-export async function readAccuracy(sql: Sql, days: readonly Day[]): Promise<{ right: number; scored: number }> {
+export async function readAccuracy(
+  sql: Sql,
+  days: readonly Day[],
+): Promise<{ right: number; scored: number }> {
   const [row] = await sql.all<{ right: number; scored: number }>(
     'SELECT total(correct) AS "right", count(*) AS scored FROM attempts WHERE day BETWEEN ? AND ? AND scored = 1',
     range(days),

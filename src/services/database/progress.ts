@@ -23,7 +23,12 @@ export async function readStreak(sql: Sql): Promise<Streak> {
   return (await readOnly(sql, STREAK)) ?? (await readFinishedDays(sql)).reduce(completeDay, NO_STREAK);
 }
 
-async function readCardsWhere(sql: Sql, now: Date, where: string, values: readonly SqlValue[]): Promise<Card[]> {
+async function readCardsWhere(
+  sql: Sql,
+  now: Date,
+  where: string,
+  values: readonly SqlValue[],
+): Promise<Card[]> {
   const cards = await readRecords(sql, CARDS, where, values);
   const tomorrow = addDays(dayOf(now), 1);
   if (!cards.some((card) => (card.gradedOn ?? '') > tomorrow)) return cards;
@@ -56,7 +61,12 @@ export function addPlan(sql: Sql, plan: DailyPlan): Promise<void> {
   return writeRecord(sql, 'REPLACE', PLANS.name, plan);
 }
 
-export function savePlanProgress(sql: Sql, date: Day, steps: DailyPlan['steps'], completedAt: Date | null): Promise<void> {
+export function savePlanProgress(
+  sql: Sql,
+  date: Day,
+  steps: DailyPlan['steps'],
+  completedAt: Date | null,
+): Promise<void> {
   const values = [JSON.stringify(steps), completedAt && completedAt.getTime(), date];
   return sql.run('UPDATE plans SET steps = ?, completedAt = ? WHERE date = ?', values);
 }
@@ -64,7 +74,8 @@ export function savePlanProgress(sql: Sql, date: Day, steps: DailyPlan['steps'],
 /** A later plan that was only built, never started, may offer the very words that are now being learned. */
 export async function dropUnstartedPlansAfter(sql: Sql, date: Day): Promise<void> {
   for (const plan of await readRecords(sql, PLANS, 'date > ? AND completedAt IS NULL', [date])) {
-    if (!allItems(plan.steps).some(isAnswered)) await sql.run('DELETE FROM plans WHERE date = ?', [plan.date]);
+    if (!allItems(plan.steps).some(isAnswered))
+      await sql.run('DELETE FROM plans WHERE date = ?', [plan.date]);
   }
 }
 
@@ -73,7 +84,10 @@ export function addAttempt(sql: Sql, attempt: Attempt): Promise<void> {
 }
 
 /** Adds to the session's log for that day. */
-export function addStudyTime(sql: Sql, { day, id, kind, startedAt, endedAt, minutes }: SessionLog): Promise<void> {
+export function addStudyTime(
+  sql: Sql,
+  { day, id, kind, startedAt, endedAt, minutes }: SessionLog,
+): Promise<void> {
   return sql.run(
     `INSERT INTO session_logs VALUES (?, ?, ?, ?, ?, ?)
      ON CONFLICT DO UPDATE SET endedAt = excluded.endedAt, minutes = minutes + excluded.minutes`,

@@ -25,7 +25,11 @@ const json: Decode = (value) => {
   }
 };
 
-export const SETTINGS: Table<Settings> = { name: 'settings', schema: settingsSchema, decoders: { onboardingDone: flag } };
+export const SETTINGS: Table<Settings> = {
+  name: 'settings',
+  schema: settingsSchema,
+  decoders: { onboardingDone: flag },
+};
 export const STREAK: Table<Streak> = { name: 'streak', schema: streakSchema, decoders: {} };
 export const ENTITLEMENT: Table<Entitlement> = {
   name: 'entitlement',
@@ -48,7 +52,12 @@ function encode(value: unknown): SqlValue {
   return typeof value === 'object' && value !== null ? JSON.stringify(value) : (value as SqlValue);
 }
 
-export function writeRecord(sql: Sql, verb: 'INSERT' | 'REPLACE', tableName: string, record: object): Promise<void> {
+export function writeRecord(
+  sql: Sql,
+  verb: 'INSERT' | 'REPLACE',
+  tableName: string,
+  record: object,
+): Promise<void> {
   const columns = Object.keys(record);
   const source = `${verb} INTO ${tableName} (${columns.join()}) VALUES (${columns.map(() => '?').join()})`;
   return sql.run(source, Object.values(record).map(encode));
@@ -78,6 +87,10 @@ export async function readOnly<Stored>(sql: Sql, table: Table<Stored>): Promise<
   return (await readRecords(sql, table))[0] ?? null;
 }
 
-export function saveOnly<Stored extends object>(sql: Sql, table: Table<Stored>, record: Stored): Promise<void> {
+export function saveOnly<Stored extends object>(
+  sql: Sql,
+  table: Table<Stored>,
+  record: Stored,
+): Promise<void> {
   return writeRecord(sql, 'REPLACE', table.name, { id: 1, ...record });
 }

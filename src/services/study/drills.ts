@@ -1,5 +1,14 @@
 import { dueCards, idsOf, nextDueAt, weakestFirst } from '@/rules/cards';
-import { DRILL_LENGTH, MATCHING_CANDIDATES, drillWordIds, everyItemFor, matchingItems, phraseDrillItems, speedTestItems, weakSpotItem } from '@/rules/drills';
+import {
+  DRILL_LENGTH,
+  MATCHING_CANDIDATES,
+  drillWordIds,
+  everyItemFor,
+  matchingItems,
+  phraseDrillItems,
+  speedTestItems,
+  weakSpotItem,
+} from '@/rules/drills';
 import { wordItem } from '@/rules/items';
 import { isLocked } from '@/rules/premium';
 import { seededShuffle } from '@/rules/random';
@@ -20,7 +29,12 @@ async function taughtCards({ content, progress }: Databases, itemType: ItemType,
   return course.keepTaught(content, await progress((sql) => readCards(sql, itemType, now)));
 }
 
-async function weakSpotItems(content: Sql, cards: readonly Card[], premium: boolean, seed: number): Promise<Item[]> {
+async function weakSpotItems(
+  content: Sql,
+  cards: readonly Card[],
+  premium: boolean,
+  seed: number,
+): Promise<Item[]> {
   const ids = idsOf(weakestFirst(cards)).slice(0, DRILL_LENGTH.weakSpot);
   const words = byId(await course.readWords(content, ids));
   const phrases = byId(await course.readPhrases(content, ids, premium));
@@ -33,7 +47,10 @@ async function drillItems(databases: Databases, drill: Drill, learner: Learner, 
   const shuffle = seededShuffle(now.getTime());
   const drillWords = async (count: number): Promise<Word[]> => {
     const levelWordIds = await course.readLevelWordIds(content, learner.level);
-    return course.readWords(content, drillWordIds(await taughtCards(databases, 'word', now), levelWordIds, count));
+    return course.readWords(
+      content,
+      drillWordIds(await taughtCards(databases, 'word', now), levelWordIds, count),
+    );
   };
 
   switch (drill.kind) {
@@ -41,7 +58,9 @@ async function drillItems(databases: Databases, drill: Drill, learner: Learner, 
     case 'dictation':
     case 'listening':
     case 'production':
-      return shuffle(await drillWords(DRILL_LENGTH[drill.kind])).map((word) => wordItem(drill.kind, word, shuffle));
+      return shuffle(await drillWords(DRILL_LENGTH[drill.kind])).map((word) =>
+        wordItem(drill.kind, word, shuffle),
+      );
     case 'speedTest':
       return speedTestItems(await drillWords(DRILL_LENGTH.speedTest), shuffle);
     case 'matching':
@@ -50,30 +69,49 @@ async function drillItems(databases: Databases, drill: Drill, learner: Learner, 
       return (await course.readWords(content, [drill.wordId])).flatMap((word) => everyItemFor(word, shuffle));
     case 'recall':
     case 'sentenceReview': {
-      const [itemType, kind] = drill.kind === 'recall' ? (['word', 'review'] as const) : (['phrase', 'phraseReview'] as const);
-      return idsOf(dueCards(await taughtCards(databases, itemType, now), now)).map((itemId) => ({ kind, itemId }));
+      const [itemType, kind] =
+        drill.kind === 'recall' ? (['word', 'review'] as const) : (['phrase', 'phraseReview'] as const);
+      return idsOf(dueCards(await taughtCards(databases, itemType, now), now)).map((itemId) => ({
+        kind,
+        itemId,
+      }));
     }
     case 'weakSpot': {
-      const cards = [...(await taughtCards(databases, 'word', now)), ...(await taughtCards(databases, 'phrase', now))];
+      const cards = [
+        ...(await taughtCards(databases, 'word', now)),
+        ...(await taughtCards(databases, 'phrase', now)),
+      ];
       return weakSpotItems(content, cards, learner.premium, now.getTime());
     }
     case 'phraseQuiz':
     case 'phraseDictation': {
       const phrases = await course.readCategoryPhrases(content, drill.categoryId, learner.premium);
-      const cards = await databases.progress((sql) => readCards(sql, 'phrase', now, [...byId(phrases).keys()]));
+      const cards = await databases.progress((sql) =>
+        readCards(sql, 'phrase', now, [...byId(phrases).keys()]),
+      );
       return phraseDrillItems(drill.kind, phrases, cards, shuffle);
     }
     case 'listeningLab': {
       const at = LEVELS.indexOf(learner.level);
       const levels = LEVELS.slice(Math.max(0, at - 1), at + 1);
-      const phrases = await course.readRandomPhrases(content, levels, DRILL_LENGTH.listeningLab, learner.premium);
+      const phrases = await course.readRandomPhrases(
+        content,
+        levels,
+        DRILL_LENGTH.listeningLab,
+        learner.premium,
+      );
       return phrases.map(({ id }) => ({ kind: 'listeningLab', itemId: id }));
     }
   }
 }
 
 /** Null when the drill needs Premium and the learner has none. */
-export async function openDrillSession(databases: Databases, drill: Drill, learner: Learner, now: Date): Promise<Session | null> {
+export async function openDrillSession(
+  databases: Databases,
+  drill: Drill,
+  learner: Learner,
+  now: Date,
+): Promise<Session | null> {
   if (isLocked(drill.kind, learner.premium)) return null;
   const steps = [newStep('exercise', await drillItems(databases, drill, learner, now))];
   return newSession(databases.content, { kind: drill.kind, planDate: null, steps }, learner.premium, now);

@@ -19,18 +19,28 @@ export async function keepPlace(sql: Sql, date: Day, steps: Step[], now: Date): 
   if (finished) await saveOnly(sql, STREAK, completeDay(await readStreak(sql), date));
 }
 
-export function openPlanSession({ content, progress }: Databases, learner: Learner, now: Date): Promise<Session> {
+export function openPlanSession(
+  { content, progress }: Databases,
+  learner: Learner,
+  now: Date,
+): Promise<Session> {
   return progress(async (sql) => {
     const plan = await planFor(content, sql, learner, now);
     // The plan's phrases were unlocked when it was built, and stay readable for its day.
-    const session = await newSession(content, { kind: 'plan', planDate: plan.date, steps: plan.steps }, true, now);
+    const session = await newSession(
+      content,
+      { kind: 'plan', planDate: plan.date, steps: plan.steps },
+      true,
+      now,
+    );
     if (plan.completedAt) return session;
 
     const cardOf = byItemId(await readCards(sql, 'word', now, [...session.words.keys()]));
     const steps = skipItems(
       plan.steps,
       (item) =>
-        !hasContent(session, item) || (item.due === true && !item.retry && wasGradedOn(cardOf.get(item.itemId), plan.date)),
+        !hasContent(session, item) ||
+        (item.due === true && !item.retry && wasGradedOn(cardOf.get(item.itemId), plan.date)),
     );
     await keepPlace(sql, plan.date, steps, now);
     return { ...session, steps };

@@ -1,21 +1,12 @@
-import { meetCard, newCard } from '@/rules/cards';
-import { dayOf, planTime } from '@/rules/days';
-import { exerciseTypeOf, itemTypeOf } from '@/rules/items';
-import { judge, type Judgement } from '@/rules/judge';
-import { LONGEST_ITEM_MS } from '@/rules/minutes';
-import { allItems, isAnswered, itemAt, settleItem } from '@/rules/steps';
-import type { Place, Reply, Session } from '@/types/session';
+import { effectsOf, type Answer } from '@/rules/effects';
+import type { Judgement } from '@/rules/judge';
+import type { Session } from '@/types/session';
 
 import type { Transact } from '../database/connection';
 import { addAttempt, addStudyTime, dropUnstartedPlansAfter, readCards, saveCard } from '../database/progress';
 import { keepPlace } from './planSession';
 
-export interface Answer {
-  place: Place;
-  reply: Reply;
-  activeMs: number;
-  at: Date;
-}
+export type { Answer };
 
 export interface Recorded {
   session: Session;
@@ -26,38 +17,18 @@ export interface Recorded {
 
 /** The one path of every answer: the Attempt, the card, the place in the plan and the time, all or nothing. */
 export async function recordAnswer(progress: Transact, session: Session, answer: Answer): Promise<Recorded> {
-  const { place, reply, at } = answer;
-  const item = itemAt(session.steps, place);
-  const judgement = judge(item, reply, session);
-  const correct = judgement.verdict !== 'wrong';
-  const scored = judgement.outcome !== 'seen' && !item.retry;
-  const steps = settleItem(session.steps, place, judgement.outcome, !correct);
-  const timeInPlan = session.planDate === null ? null : planTime(session.planDate, at);
-  const countsFor = timeInPlan ?? at;
-  const day = dayOf(countsFor);
-  const durationMs = Math.round(Math.min(answer.activeMs, LONGEST_ITEM_MS));
-  const itemType = itemTypeOf(item.kind);
-
+  const { judgement, steps, attempt, studyTime, itemType, countsFor, openPlanDate, cardAfter } = effectsOf(
+    session,
+    answer,
+  );
   await progress(async (sql) => {
-    const [card = newCard(item.itemId, itemType, countsFor)] = await readCards(sql, itemType, countsFor, [item.itemId]);
-    await saveCard(sql, meetCard(card, judgement.grade, scored, countsFor));
-    await addAttempt(sql, {
-      // The same answer can't be stored twice under this id.
-      id: `${session.id}-${allItems(session.steps).filter(isAnswered).length}`,
-      itemId: item.itemId,
-      exerciseType: exerciseTypeOf(item.kind),
-      correct,
-      scored,
-      answer: judgement.answer,
-      durationMs,
-      at,
-      day,
-    });
-    const { id, kind, startedAt } = session;
-    await addStudyTime(sql, { id, kind, day, startedAt, endedAt: at, minutes: durationMs / 60_000 });
-    if (!timeInPlan) return;
-    await keepPlace(sql, day, steps, at);
-    await dropUnstartedPlansAfter(sql, day);
+    const [card] = await readCards(sql, itemType, countsFor, [attempt.itemId]);
+    await saveCard(sql, cardAfter(card));
+    await addAttempt(sql, attempt);
+    await addStudyTime(sql, studyTime);
+    if (openPlanDate === null) return;
+    await keepPlace(sql, openPlanDate, steps, answer.at);
+    await dropUnstartedPlansAfter(sql, openPlanDate);
   });
-  return { session: { ...session, steps }, judgement, planClosed: session.planDate !== null && !timeInPlan };
+  return { session: { ...session, steps }, judgement, planClosed: session.planDate !== openPlanDate };
 }

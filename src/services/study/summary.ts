@@ -18,7 +18,12 @@ export interface PlanSummary {
   tomorrowsTopic: string | null;
 }
 
-export function loadPlanSummary({ content, progress }: Databases, learner: Learner, date: Day, now: Date): Promise<PlanSummary> {
+export function loadPlanSummary(
+  { content, progress }: Databases,
+  learner: Learner,
+  date: Day,
+  now: Date,
+): Promise<PlanSummary> {
   return progress(async (sql) => {
     const [plan, streak, minutes, levelWordIds] = await Promise.all([
       readPlan(sql, date),
@@ -26,7 +31,11 @@ export function loadPlanSummary({ content, progress }: Databases, learner: Learn
       readPlanMinutes(sql, date),
       readLevelWordIds(content, learner.level),
     ]);
-    const nextIds = nextNewWords(levelWordIds, await readCards(sql, 'word', now, levelWordIds), learner.dailyCount);
+    const nextIds = nextNewWords(
+      levelWordIds,
+      await readCards(sql, 'word', now, levelWordIds),
+      learner.dailyCount,
+    );
     return {
       wordIds: plan?.wordIds ?? [],
       wordsWereNew: Boolean(plan?.topic),

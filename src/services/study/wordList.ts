@@ -8,7 +8,11 @@ import { readCards } from '../database/progress';
 
 export type ListedWord = WordListing & { status: CardStatus };
 
-export async function loadWordList({ content, progress }: Databases, level: Level, now: Date): Promise<ListedWord[]> {
+export async function loadWordList(
+  { content, progress }: Databases,
+  level: Level,
+  now: Date,
+): Promise<ListedWord[]> {
   const words = await readWordListings(content, level);
   const ids = words.map(({ id }) => id);
   const cardOf = byItemId(await progress((sql) => readCards(sql, 'word', now, ids)));
