@@ -5,6 +5,7 @@ export const levelSchema = z.enum(LEVELS);
 export type Level = z.infer<typeof levelSchema>;
 
 export const CLOZE_GAP = '___';
+export const PHRASES_PER_CATEGORY = 100;
 export const FREE_PHRASES_PER_CATEGORY = 5;
 
 const texts = z.array(z.string());
@@ -31,7 +32,14 @@ export const wordSchema = z.object({
 });
 export type Word = z.infer<typeof wordSchema>;
 
-export const wordListingSchema = z.pick(wordSchema, { id: true, lemma: true, pos: true, meaning: true, forms: true, alsoAccept: true });
+export const wordListingSchema = z.pick(wordSchema, {
+  id: true,
+  lemma: true,
+  pos: true,
+  meaning: true,
+  forms: true,
+  alsoAccept: true,
+});
 export type WordListing = z.infer<typeof wordListingSchema>;
 
 export const phraseSchema = z.object({

@@ -86,7 +86,11 @@ export interface SessionLog {
   minutes: number;
 }
 
-export const streakSchema = z.object({ current: count, best: count, lastCompletedDate: z.nullable(daySchema) });
+export const streakSchema = z.object({
+  current: count,
+  best: count,
+  lastCompletedDate: z.nullable(daySchema),
+});
 export type Streak = z.infer<typeof streakSchema>;
 
 export const entitlementSchema = z.object({

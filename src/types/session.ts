@@ -19,7 +19,8 @@ export interface Segment {
 
 /** Study outside the daily plan. */
 export type Drill =
-  | { kind: 'typing' | 'dictation' | 'listening' | 'production' | 'recall' }
+  | { kind: 'typing' | 'dictation' | 'listening' | 'production' }
+  | { kind: 'recall' }
   | { kind: 'weakSpot' | 'speedTest' | 'matching' | 'sentenceReview' | 'listeningLab' }
   | { kind: 'word'; wordId: string }
   | { kind: 'phraseQuiz' | 'phraseDictation'; categoryId: string };

@@ -1,0 +1,135 @@
+import { useEffect, useState, type ReactElement } from 'react';
+import { Switch, View } from 'react-native';
+
+import { strings } from '@/constants/strings';
+import { color } from '@/constants/theme';
+import { productionProblem } from '@/rules/answers';
+import { autoplay, play, useSound, useUnavailable } from '@/stores/sound';
+
+import { PhraseBlock } from '../cards/PhraseBlock';
+import { Headword } from '../cards/WordBlock';
+import { Chips } from '../common/Chips';
+import { Label } from '../common/Label';
+import { layout } from '../common/layout';
+import { ClozeSentence } from './GapSentence';
+import { Listen, useTextInstead } from './Listen';
+import { TypedQuestion } from './TypedQuestion';
+import type { PhraseItemProps, WordItemProps } from './types';
+import { useAutoplay } from './useAutoplay';
+
+const LAB_RATES = [0.75, 1, 1.25];
+
+export function TypingItem({ word, ...props }: WordItemProps): ReactElement {
+  const hint = word.lemma.charAt(0) + word.lemma.slice(1).replace(/\p{L}/gu, '_');
+  const prompt = (
+    <>
+      <Label size={22} weight="semibold">
+        {word.meaning}
+      </Label>
+      <ClozeSentence word={word} size={16} filling={props.feedback ? word.lemma : hint} />
+    </>
+  );
+  return <TypedQuestion {...props} instruction={strings.items.typing} prompt={prompt} />;
+}
+
+export function DictationItem({ word, ...props }: WordItemProps): ReactElement {
+  const copied = useTextInstead(word.audioAsset);
+  useAutoplay(word.audioAsset);
+  const prompt = (
+    <>
+      {copied ? <Headword word={word} /> : <Listen asset={word.audioAsset} />}
+      <Label centered={!copied}>{word.meaning}</Label>
+    </>
+  );
+  return (
+    <TypedQuestion
+      {...props}
+      copied={copied}
+      instruction={strings.items[copied ? 'copy' : 'dictation']}
+      prompt={prompt}
+    />
+  );
+}
+
+export function ProductionItem({ word, ...props }: WordItemProps): ReactElement {
+  const prompt = (
+    <>
+      <Headword word={word} />
+      <Label>{word.meaning}</Label>
+    </>
+  );
+  return (
+    <TypedQuestion
+      {...props}
+      instruction={strings.items.production}
+      prompt={prompt}
+      findProblem={(text) => productionProblem(word, text)}
+    />
+  );
+}
+
+export function PhraseDictationItem({ phrase, ...props }: PhraseItemProps): ReactElement {
+  const copied = useTextInstead(phrase.audioAsset);
+  useAutoplay(phrase.audioAsset);
+  const prompt = copied ? <PhraseBlock phrase={phrase} size={22} /> : <Listen asset={phrase.audioAsset} />;
+  return (
+    <TypedQuestion
+      {...props}
+      copied={copied}
+      instruction={strings.items[copied ? 'copy' : 'dictation']}
+      prompt={prompt}
+    />
+  );
+}
+
+export function ListeningLabItem({ phrase, ...props }: PhraseItemProps): ReactElement {
+  const asset = phrase.audioAsset;
+  const rate = useSound((state) => state.labRate);
+  const [hidden, setHidden] = useState(true);
+  const unavailable = useUnavailable(asset);
+  const copied = useTextInstead(asset, !hidden);
+  useEffect(() => autoplay(asset, useSound.getState().labRate), [asset]);
+
+  function playAt(labRate: number): void {
+    useSound.setState({ labRate });
+    void play(asset, labRate);
+  }
+
+  const prompt = (
+    <>
+      <Listen asset={asset} rate={rate} />
+      <Chips
+        label={strings.audio.speed}
+        values={LAB_RATES}
+        selected={rate}
+        nameOf={(value) => `${value}×`}
+        onSelect={playAt}
+      />
+      <View style={layout.spread}>
+        <Label>{strings.audio.hideText}</Label>
+        <Switch
+          aria-label={strings.audio.hideText}
+          value={hidden && !unavailable}
+          disabled={unavailable}
+          onValueChange={setHidden}
+          trackColor={{ true: color.blue200, false: color.disabled }}
+          thumbColor={color.card}
+          hitSlop={12}
+        />
+      </View>
+      {(!hidden || unavailable) && (
+        <Label size={20} weight="semibold">
+          {phrase.text}
+        </Label>
+      )}
+    </>
+  );
+  return (
+    <TypedQuestion
+      {...props}
+      copied={copied}
+      instruction={strings.items[unavailable ? 'copy' : 'dictation']}
+      prompt={prompt}
+    />
+  );
+}

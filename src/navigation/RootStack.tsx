@@ -1,0 +1,57 @@
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useEffect, type ReactElement } from 'react';
+
+import { useReducedMotion } from '@/components/common/useReducedMotion';
+import { color } from '@/constants/theme';
+import { useSettings } from '@/stores/settings';
+import type { Routes } from '@/types/navigation';
+
+import { screens } from './screens';
+import { Tabs } from './Tabs';
+
+const Stack = createNativeStackNavigator<Routes>();
+const THEME = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: color.page } };
+// Long enough for Home to be drawn, and far shorter than reading it.
+const AFTER_FIRST_PAINT_MS = 50;
+
+function useUpkeep(): void {
+  useEffect(() => {
+    let running: Promise<() => void> | undefined;
+    const timer = setTimeout(() => {
+      running = import('./laterScreens').then(({ startUpkeep }) => startUpkeep());
+      void screens.Session.preload();
+    }, AFTER_FIRST_PAINT_MS);
+    return () => {
+      clearTimeout(timer);
+      void running?.then((stop) => stop());
+    };
+  }, []);
+}
+
+export function RootStack(): ReactElement {
+  const onboardingDone = useSettings((settings) => settings.onboardingDone);
+  const animation = useReducedMotion() ? 'none' : 'default';
+  useUpkeep();
+  return (
+    <NavigationContainer theme={THEME} documentTitle={{ enabled: false }}>
+      <Stack.Navigator screenOptions={{ headerShown: false, animation }}>
+        {onboardingDone ? (
+          <>
+            <Stack.Screen name="Tabs" component={Tabs} />
+            {/* The swipe back would compete with swiping a card. */}
+            <Stack.Screen name="Session" component={screens.Session} options={{ gestureEnabled: false }} />
+            <Stack.Screen name="WordDetail" component={screens.WordDetail} />
+            <Stack.Screen name="Exercises" component={screens.Exercises} />
+            <Stack.Screen name="Category" component={screens.Category} />
+            <Stack.Screen name="SentenceSearch" component={screens.SentenceSearch} />
+            <Stack.Screen name="Paywall" component={screens.Paywall} />
+            <Stack.Screen name="Legal" component={screens.Legal} />
+          </>
+        ) : (
+          <Stack.Screen name="Onboarding" component={screens.Onboarding} />
+        )}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

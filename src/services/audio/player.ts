@@ -1,0 +1,79 @@
+import { createAudioPlayer, setAudioModeAsync, type AudioPlayer, type AudioSource } from 'expo-audio';
+
+import { clipFolders } from '../../../assets/generated/clips';
+import { onForegroundChange } from '../clock';
+import { prepareDevice } from './device';
+
+const START_LIMIT_MS = 3000;
+const STATUS_INTERVAL_MS = 100;
+
+export type PlayResult = 'ended' | 'failed';
+
+export interface Playback {
+  result: Promise<PlayResult>;
+  stop(): void;
+}
+
+let prepared: Promise<void> | undefined;
+
+export function prepareAudio(): Promise<void> {
+  // The mode goes last, because the volume watcher resets the iOS audio session as it starts.
+  prepared ??= prepareDevice().then(() =>
+    setAudioModeAsync({
+      playsInSilentMode: true,
+      interruptionMode: 'doNotMix',
+      shouldPlayInBackground: false,
+    }),
+  );
+  return prepared.catch((error: unknown) => {
+    prepared = undefined;
+    throw error;
+  });
+}
+
+export async function findClip(asset: string): Promise<AudioSource> {
+  const [folder = '', file] = asset.split('/');
+  const clips = await clipFolders[folder]?.();
+  if (!clips) throw new Error(`There is no clip ${asset}`);
+  return clips.default(`./${file}`) as AudioSource;
+}
+
+export function playClip(asset: string, rate: number): Playback {
+  let player: AudioPlayer | undefined;
+  let startLimit: ReturnType<typeof setTimeout> | undefined;
+  let settle: ((result: PlayResult) => void) | undefined;
+  const result = new Promise<PlayResult>((resolve) => (settle = resolve));
+  const stopWatchingApp = onForegroundChange((inForeground) => inForeground || finish('ended'));
+
+  function finish(outcome: PlayResult): void {
+    if (!settle) return;
+    settle(outcome);
+    settle = undefined;
+    clearTimeout(startLimit);
+    stopWatchingApp();
+    // A player that is only paused would resume by itself after an interruption.
+    player?.pause();
+    player?.release();
+  }
+
+  async function start(): Promise<void> {
+    const [source] = await Promise.all([findClip(asset), prepareAudio()]);
+    if (!settle) return;
+    let started = false;
+    startLimit = setTimeout(() => finish('failed'), START_LIMIT_MS);
+    player = createAudioPlayer(source, { updateInterval: STATUS_INTERVAL_MS });
+    player.addListener('playbackStatusUpdate', (status) => {
+      if (status.error) return finish('failed');
+      // Stopping early by itself means that another app took the audio focus.
+      if (status.didJustFinish || (started && !status.playing && !status.isBuffering)) return finish('ended');
+      if (!status.playing || status.currentTime === 0) return;
+      started = true;
+      clearTimeout(startLimit);
+    });
+    player.setPlaybackRate(rate, 'high');
+    player.play();
+  }
+
+  start().catch(() => finish('failed'));
+  return { result, stop: () => finish('ended') };
+}
