@@ -13,7 +13,9 @@ const PHRASAL_VERB_SLACK = 3;
 const BEST_FIRST: readonly Verdict[] = ['correct', 'almost', 'wrong'];
 
 export function isSentence(target: string): boolean {
-  return /[.?!]\W*$/.test(target) || target.trim().split(/\s+/).length > 2;
+  // A headword has up to three words, such as "put up with", and then starts in lower case.
+  const longestHeadword = /^\p{Ll}/u.test(target) ? 3 : 2;
+  return /[.?!]\W*$/.test(target) || target.trim().split(/\s+/).length > longestHeadword;
 }
 
 function startsWith(words: readonly string[], at: number, part: readonly string[]): boolean {
@@ -25,15 +27,15 @@ function sameSpeech(target: string[], at: number, typed: string[], from: number)
   const [wanted, given] = [target[at], typed[from]];
   if (wanted === undefined || given === undefined) return null;
   if (given === wanted || toAmerican(given) === wanted) return [1, 1];
-  const typedLong = longForms(wanted).find((form) => startsWith(typed, from, form));
+  const typedLong = longForms(wanted, target[at + 1]).find((form) => startsWith(typed, from, form));
   if (typedLong) return [1, typedLong.length];
-  const targetLong = longForms(given).find((form) => startsWith(target, at, form));
+  const targetLong = longForms(given, typed[from + 1]).find((form) => startsWith(target, at, form));
   return targetLong ? [targetLong.length, 1] : null;
 }
 
 /** The typed words of a sentence, with every accepted variant put the way the target has it. */
 export function respell(target: string[], text: string): string[] {
-  const typed = wordsOf(spellOutSigns(fold(text)));
+  const typed = wordsOf(spellOutSigns(fold(text), target.includes("o'clock")));
   const result: string[] = [];
   for (let from = 0; from < typed.length;) {
     // The neighbors keep a variant recognized after a word was added or left out.
@@ -65,7 +67,8 @@ function compare(target: string, typed: string): Verdict[] {
 
 /** Punctuation inside a word may stand for a space or for nothing: "check-in", "check in", "checkin". */
 function readings(text: string): string[] {
-  return [text, fold(text).replace(/([\p{L}\p{N}])[^\p{L}\p{N}\s']+(?=[\p{L}\p{N}])/gu, '$1')];
+  const folded = fold(text);
+  return [...new Set([folded, folded.replace(/([\p{L}\p{N}])[^\p{L}\p{N}\s']+(?=[\p{L}\p{N}])/gu, '$1')])];
 }
 
 export function checkTyped(

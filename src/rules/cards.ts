@@ -43,7 +43,12 @@ export function dueCards(cards: readonly Card[], now: Date): Card[] {
 }
 
 export function nextDueAt(cards: readonly Card[]): Date | null {
-  const times = cards.filter(isStudied).map((card) => card.dueAt.getTime());
+  // After a flight west, dueAt can fall on the day of the grade, when the card can't come up again.
+  const times = cards
+    .filter(isStudied)
+    .map(({ dueAt, gradedOn }) =>
+      (gradedOn && dayOf(dueAt) <= gradedOn ? startOfNextDay(gradedOn) : dueAt).getTime(),
+    );
   return times.length > 0 ? new Date(Math.min(...times)) : null;
 }
 

@@ -37,6 +37,8 @@ export function daysUpTo(today: Day, count: number): Day[] {
 export function planTime(planDate: Day, now: Date): Date | null {
   const today = dayOf(now);
   if (today === planDate) return now;
+  // A flight west brings back one day. A plan from further ahead was opened under a wrong clock.
+  if (today < addDays(planDate, -1)) return null;
   if (today < planDate) return timeOn(planDate, now.getHours(), now.getMinutes());
   return now < timeOn(addDays(planDate, 1), PLAN_CLOSES_AT_HOUR) ? timeOn(planDate, 23, 59) : null;
 }

@@ -23,13 +23,13 @@ export const SPEED_TEST_SECONDS = 60;
 const SPEED_TEST_ROUNDS = 8;
 export const MATCHING_CANDIDATES = 24;
 
-/** Words already met, the longest unpracticed first, topped up with the level's next words. */
+/** Words already met, the longest unpracticed first, topped up with the words that are next in line. */
 export function drillWordIds(
   cards: readonly Card[],
-  levelWordIds: readonly string[],
+  upcomingIds: readonly string[],
   count: number,
 ): string[] {
-  return [...new Set([...idsOf(longestUnmetFirst(cards)), ...levelWordIds])].slice(0, count);
+  return [...new Set([...idsOf(longestUnmetFirst(cards)), ...upcomingIds])].slice(0, count);
 }
 
 export function everyItemFor(word: Word, shuffle: Shuffle): Item[] {

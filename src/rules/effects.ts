@@ -7,7 +7,7 @@ import { dayOf, planTime } from './days';
 import { exerciseTypeOf, itemTypeOf } from './items';
 import { judge, type Judgement } from './judge';
 import { LONGEST_ITEM_MS } from './minutes';
-import { itemAt, settleItem, stepProgress } from './steps';
+import { isOpen, itemAt, settleItem, stepProgress } from './steps';
 
 export interface Answer {
   place: Place;
@@ -33,6 +33,7 @@ export interface Effects {
 export function effectsOf(session: Session, { place, reply, activeMs, at }: Answer): Effects {
   const { id, kind, startedAt, planDate } = session;
   const item = itemAt(session.steps, place);
+  if (!isOpen(item)) throw new RangeError(`The item on ${item.itemId} is already settled`);
   const itemType = itemTypeOf(item.kind);
   const judgement = judge(item, reply, session);
   const correct = judgement.verdict !== 'wrong';
@@ -40,7 +41,8 @@ export function effectsOf(session: Session, { place, reply, activeMs, at }: Answ
   const timeInPlan = planDate === null ? null : planTime(planDate, at);
   const countsFor = timeInPlan ?? at;
   const day = dayOf(countsFor);
-  const durationMs = Math.round(Math.min(activeMs, LONGEST_ITEM_MS));
+  // A clock set back during the item makes its time negative.
+  const durationMs = Math.round(Math.max(0, Math.min(activeMs, LONGEST_ITEM_MS)));
   const answered = session.steps.reduce((sum, step) => sum + stepProgress(step).answered, 0);
   return {
     judgement,

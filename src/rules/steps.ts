@@ -37,12 +37,17 @@ export function mayReturn(item: Item): boolean {
   return item.kind !== 'speedTest' && (item.retry ?? 0) < MOST_RETRIES;
 }
 
-function withRetry(items: readonly Item[], missed: Item): Item[] {
-  // Turning the options keeps the right one from being remembered by its position.
-  const options = missed.options && [...missed.options.slice(1), ...missed.options.slice(0, 1)];
-  const retry: Item = { ...missed, ...(options && { options }), retry: (missed.retry ?? 0) + 1 };
+/** Turning the options keeps the right one from being remembered by its position. */
+function withTurnedOptions(item: Item): Item {
+  // Turned tiles could spell the phrase, and the matching board is shared with other items.
+  if (!item.options || item.kind === 'phraseOrder' || item.kind === 'matching') return item;
+  return { ...item, options: [...item.options.slice(1), ...item.options.slice(0, 1)] };
+}
+
+function withRetry(items: readonly Item[], missed: Item, afterStep: Item | undefined): Item[] {
+  const retry: Item = { ...withTurnedOptions(missed), retry: (missed.retry ?? 0) + 1 };
   const fitsAt = (at: number): boolean =>
-    items[at - 1]?.itemId !== missed.itemId && items[at]?.itemId !== missed.itemId;
+    items[at - 1]?.itemId !== missed.itemId && (items[at] ?? afterStep)?.itemId !== missed.itemId;
   const lastOpenSlots = [0, 1, 2]
     .map((back) => items.length - back)
     .filter((at) => items.slice(at).every(isOpen));
@@ -56,7 +61,8 @@ export function settleItem(steps: readonly Step[], place: Place, outcome: Outcom
   return steps.map((step, index) => {
     if (index !== place.step) return step;
     const items = step.items.map((other, at) => (at === place.item ? { ...item, outcome } : other));
-    return withItems(step, missed && mayReturn(item) ? withRetry(items, item) : items);
+    if (!missed || !mayReturn(item)) return withItems(step, items);
+    return withItems(step, withRetry(items, item, steps[index + 1]?.items.find(isOpen)));
   });
 }
 

@@ -14,12 +14,22 @@ export const IN_LIST = 'IN (SELECT value FROM json_each(?))';
 
 export type Transact = <Result>(work: (sql: Sql) => Promise<Result>) => Promise<Result>;
 
+async function begin(sql: Sql): Promise<void> {
+  try {
+    await sql.run('BEGIN');
+  } catch (error) {
+    // A rollback that failed has left its transaction open, which would block every later one.
+    await sql.run('ROLLBACK').catch(() => Promise.reject(error));
+    await sql.run('BEGIN');
+  }
+}
+
 /** Transactions that overlap on one connection break each other, so each waits for the one before. */
 export function queuedTransactions(sql: Sql): Transact {
   let previous: Promise<unknown> = Promise.resolve();
   return (work) => {
     const current = previous.then(async () => {
-      await sql.run('BEGIN');
+      await begin(sql);
       try {
         const result = await work(sql);
         await sql.run('COMMIT');

@@ -43,10 +43,13 @@ export class NewerFormat extends Error {}
 
 export function migrate(transact: Transact, migrations: readonly string[] = MIGRATIONS): Promise<void> {
   return transact(async (sql) => {
+    // Reading the version alone would not notice a damaged schema.
+    await sql.all('SELECT count(*) FROM sqlite_master');
     const [row] = await sql.all<{ user_version: number }>('PRAGMA user_version');
     const version = row?.user_version ?? 0;
     if (version > migrations.length) throw new NewerFormat(`The progress database has format ${version}`);
     if (version === migrations.length) return;
-    await sql.exec(`${migrations.slice(version).join(';')}; PRAGMA user_version = ${migrations.length}`);
+    for (const migration of migrations.slice(version)) await sql.exec(migration);
+    await sql.exec(`PRAGMA user_version = ${migrations.length}`);
   });
 }

@@ -79,6 +79,11 @@ export async function dropUnstartedPlansAfter(sql: Sql, date: Day): Promise<void
   }
 }
 
+export async function hasAttempt(sql: Sql, { id, itemId, answer }: Attempt): Promise<boolean> {
+  const query = 'SELECT 1 FROM attempts WHERE id = ? AND itemId = ? AND answer = ?';
+  return (await sql.all(query, [id, itemId, answer])).length > 0;
+}
+
 export function addAttempt(sql: Sql, attempt: Attempt): Promise<void> {
   return writeRecord(sql, 'INSERT', 'attempts', attempt);
 }

@@ -1,4 +1,5 @@
 import { dueCards, idsOf, nextDueAt, weakestFirst } from '@/rules/cards';
+import { dayOf } from '@/rules/days';
 import {
   DRILL_LENGTH,
   MATCHING_CANDIDATES,
@@ -21,7 +22,7 @@ import type { Drill, Session } from '@/types/session';
 import type { Sql } from '../database/connection';
 import * as course from '../database/content';
 import type { Databases } from '../database/databases';
-import { readCards } from '../database/progress';
+import { readCards, readPlan } from '../database/progress';
 import { byId, newSession } from './material';
 import type { Learner } from './planner';
 
@@ -47,9 +48,11 @@ async function drillItems(databases: Databases, drill: Drill, learner: Learner, 
   const shuffle = seededShuffle(now.getTime());
   const drillWords = async (count: number): Promise<Word[]> => {
     const levelWordIds = await course.readLevelWordIds(content, learner.level);
+    const plan = await databases.progress((sql) => readPlan(sql, dayOf(now)));
+    const upcoming = [...(plan?.wordIds ?? []), ...levelWordIds];
     return course.readWords(
       content,
-      drillWordIds(await taughtCards(databases, 'word', now), levelWordIds, count),
+      drillWordIds(await taughtCards(databases, 'word', now), upcoming, count),
     );
   };
 

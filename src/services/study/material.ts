@@ -1,4 +1,5 @@
 import { asksForMeaning, itemTypeOf } from '@/rules/items';
+import { solutionOf } from '@/rules/judge';
 import { allItems } from '@/rules/steps';
 import type { Item, Step } from '@/types/plan';
 import type { Day, ItemType } from '@/types/progress';
@@ -33,6 +34,13 @@ export async function newSession(
   return { id, kind, startedAt: now, planDate, steps, words: byId(words), phrases: byId(phrases) };
 }
 
-export function hasContent({ words, phrases }: Session, item: Item): boolean {
-  return (itemTypeOf(item.kind) === 'word' ? words : phrases).has(item.itemId);
+/** False for a stored item that an update of the course has left without a right answer or an option. */
+export function hasContent(session: Session, item: Item): boolean {
+  const { kind, itemId, options } = item;
+  if (!(itemTypeOf(kind) === 'word' ? session.words : session.phrases).has(itemId)) return false;
+  if (!options) return true;
+  if (asksForMeaning(kind)) return options.every((id) => session.words.has(id));
+  const solution = solutionOf(item, session);
+  if (kind !== 'phraseOrder') return options.includes(solution);
+  return [...options].sort().join(' ') === solution.split(' ').sort().join(' ');
 }

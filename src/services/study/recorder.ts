@@ -3,7 +3,14 @@ import type { Judgement } from '@/rules/judge';
 import type { Session } from '@/types/session';
 
 import type { Transact } from '../database/connection';
-import { addAttempt, addStudyTime, dropUnstartedPlansAfter, readCards, saveCard } from '../database/progress';
+import {
+  addAttempt,
+  addStudyTime,
+  dropUnstartedPlansAfter,
+  hasAttempt,
+  readCards,
+  saveCard,
+} from '../database/progress';
 import { keepPlace } from './planSession';
 
 export type { Answer };
@@ -22,6 +29,8 @@ export async function recordAnswer(progress: Transact, session: Session, answer:
     answer,
   );
   await progress(async (sql) => {
+    // A double tap, or the retry of a save that did get through.
+    if (await hasAttempt(sql, attempt)) return;
     const [card] = await readCards(sql, itemType, countsFor, [attempt.itemId]);
     await saveCard(sql, cardAfter(card));
     await addAttempt(sql, attempt);
