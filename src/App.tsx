@@ -13,7 +13,7 @@ import { useLaunch } from '@/stores/launch';
 function Launched(): ReactElement | null {
   const { phase } = useLaunch();
   if (phase === 'starting') return null;
-  if (phase === 'ready') return <RootStack />;
+  if (phase === 'opening' || phase === 'ready') return <RootStack ready={phase === 'ready'} />;
   const action = { label: strings.tryAgain, onPress: (): void => void restartApp() };
   return <EmptyState icon="alert-circle-outline" {...strings.launchFailed[phase]} action={action} />;
 }

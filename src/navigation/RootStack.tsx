@@ -1,13 +1,15 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
+import { layout } from '@/components/common/layout';
 import { useReducedMotion } from '@/components/common/useReducedMotion';
 import { color } from '@/constants/theme';
 import { useSettings } from '@/stores/settings';
 import type { Routes } from '@/types/navigation';
 
-import { screens } from './screens';
+import { loadLaterScreens, screens } from './screens';
 import { Tabs } from './Tabs';
 
 const Stack = createNativeStackNavigator<Routes>();
@@ -15,43 +17,48 @@ const THEME = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: c
 // Long enough for Home to be drawn, and far shorter than reading it.
 const AFTER_FIRST_PAINT_MS = 50;
 
-function useUpkeep(): void {
+function useUpkeep(ready: boolean): void {
   useEffect(() => {
-    let running: Promise<() => void> | undefined;
+    if (!ready) return;
+    let running: Promise<(() => void) | undefined> | undefined;
     const timer = setTimeout(() => {
-      running = import('./laterScreens').then(({ startUpkeep }) => startUpkeep());
-      void screens.Session.preload();
+      running = loadLaterScreens().then((later) => later?.startUpkeep());
     }, AFTER_FIRST_PAINT_MS);
     return () => {
       clearTimeout(timer);
-      void running?.then((stop) => stop());
+      void running?.then((stop) => stop?.());
     };
-  }, []);
+  }, [ready]);
 }
 
-export function RootStack(): ReactElement {
+/** Until the databases are `ready`, the tabs are built unseen, so that the two waits overlap. */
+export function RootStack({ ready }: { ready: boolean }): ReactElement {
   const onboardingDone = useSettings((settings) => settings.onboardingDone);
   const animation = useReducedMotion() ? 'none' : 'default';
-  useUpkeep();
+  useUpkeep(ready);
   return (
-    <NavigationContainer theme={THEME} documentTitle={{ enabled: false }}>
-      <Stack.Navigator screenOptions={{ headerShown: false, animation }}>
-        {onboardingDone ? (
-          <>
-            <Stack.Screen name="Tabs" component={Tabs} />
-            {/* The swipe back would compete with swiping a card. */}
-            <Stack.Screen name="Session" component={screens.Session} options={{ gestureEnabled: false }} />
-            <Stack.Screen name="WordDetail" component={screens.WordDetail} />
-            <Stack.Screen name="Exercises" component={screens.Exercises} />
-            <Stack.Screen name="Category" component={screens.Category} />
-            <Stack.Screen name="SentenceSearch" component={screens.SentenceSearch} />
-            <Stack.Screen name="Paywall" component={screens.Paywall} />
-            <Stack.Screen name="Legal" component={screens.Legal} />
-          </>
-        ) : (
-          <Stack.Screen name="Onboarding" component={screens.Onboarding} />
-        )}
-      </Stack.Navigator>
-    </NavigationContainer>
+    <View aria-hidden={!ready} style={[layout.fill, !ready && styles.unseen]}>
+      <NavigationContainer theme={THEME} documentTitle={{ enabled: false }}>
+        <Stack.Navigator screenOptions={{ headerShown: false, animation }}>
+          {onboardingDone || !ready ? (
+            <>
+              <Stack.Screen name="Tabs" component={Tabs} />
+              {/* The swipe back would compete with swiping a card. */}
+              <Stack.Screen name="Session" component={screens.Session} options={{ gestureEnabled: false }} />
+              <Stack.Screen name="WordDetail" component={screens.WordDetail} />
+              <Stack.Screen name="Exercises" component={screens.Exercises} />
+              <Stack.Screen name="Category" component={screens.Category} />
+              <Stack.Screen name="SentenceSearch" component={screens.SentenceSearch} />
+              <Stack.Screen name="Paywall" component={screens.Paywall} />
+              <Stack.Screen name="Legal" component={screens.Legal} />
+            </>
+          ) : (
+            <Stack.Screen name="Onboarding" component={screens.Onboarding} options={{ animation: 'none' }} />
+          )}
+        </Stack.Navigator>
+      </NavigationContainer>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({ unseen: { opacity: 0, pointerEvents: 'none' } });

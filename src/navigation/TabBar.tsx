@@ -1,4 +1,5 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement } from 'react';
 import { StyleSheet, View, useWindowDimensions } from 'react-native';
 
@@ -18,6 +19,7 @@ const ICONS: Record<TabName, readonly [idle: IconName, active: IconName]> = {
   Settings: ['settings-outline', 'settings'],
 };
 const NARROW_PHONE = 360;
+const FADE_HEIGHT = 96;
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const side = useWindowDimensions().width < NARROW_PHONE ? space.xxs : space.l;
@@ -52,25 +54,30 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
     );
   }
 
+  const bottom = Math.max(insets.bottom, space.m);
   return (
-    <View
-      role="tablist"
-      style={[styles.bar, { left: side, right: side, bottom: Math.max(insets.bottom, space.m) }]}
-    >
-      <View style={styles.half}>
-        {tab('Words')}
-        {tab('Phrasebook')}
+    <>
+      <LinearGradient
+        colors={[color.pageClear, color.page, color.page]}
+        style={[styles.fade, { height: bottom + FADE_HEIGHT }]}
+      />
+      <View role="tablist" style={[styles.bar, { left: side, right: side, bottom }]}>
+        <View style={styles.half}>
+          {tab('Words')}
+          {tab('Phrasebook')}
+        </View>
+        {tab('Home')}
+        <View style={styles.half}>
+          {tab('Stats')}
+          {tab('Settings')}
+        </View>
       </View>
-      {tab('Home')}
-      <View style={styles.half}>
-        {tab('Stats')}
-        {tab('Settings')}
-      </View>
-    </View>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
+  fade: { position: 'absolute', left: 0, right: 0, bottom: 0, pointerEvents: 'none' },
   bar: {
     position: 'absolute',
     flexDirection: 'row',

@@ -10,7 +10,7 @@ import { refreshToday } from './today';
 
 export type LaunchFailure = 'otherTab' | 'newerFormat' | 'unreadable';
 
-export const useLaunch = create<{ phase: 'starting' | 'ready' | LaunchFailure }>(() => ({
+export const useLaunch = create<{ phase: 'starting' | 'opening' | 'ready' | LaunchFailure }>(() => ({
   phase: 'starting',
 }));
 
@@ -20,14 +20,17 @@ function failureOf(error: unknown): LaunchFailure {
   return String(error).includes('NoModificationAllowedError') ? 'otherTab' : 'unreadable';
 }
 
+async function openProgress(): Promise<'ready'> {
+  await databases();
+  await Promise.all([loadSettings(), loadEntitlement()]);
+  await refreshToday();
+  return 'ready';
+}
+
 export async function launch(): Promise<void> {
-  const opening = databases();
+  const outcome = openProgress().catch(failureOf);
   // The system font is a better fallback than no app.
-  const fonts = loadFonts().catch(() => undefined);
-  const phase = await opening
-    .then(() => Promise.all([loadSettings(), loadEntitlement()]))
-    .then(refreshToday)
-    .then(() => 'ready' as const, failureOf);
-  await fonts;
-  useLaunch.setState({ phase });
+  await loadFonts().catch(() => undefined);
+  useLaunch.setState({ phase: 'opening' });
+  useLaunch.setState({ phase: await outcome });
 }

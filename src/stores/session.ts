@@ -1,9 +1,10 @@
 import { create } from 'zustand';
 
+import { planTime } from '@/rules/days';
 import { asksForMeaning } from '@/rules/items';
 import type { Judgement } from '@/rules/judge';
 import { isOpen, itemAt, nextPlace } from '@/rules/steps';
-import { now, startStopwatch, type Stopwatch } from '@/services/clock';
+import { now, onForegroundChange, startStopwatch, type Stopwatch } from '@/services/clock';
 import type { Sql } from '@/services/database/connection';
 import { readWordsSpelled } from '@/services/database/content';
 import { openDrillSession } from '@/services/study/drills';
@@ -87,6 +88,11 @@ async function openSession(drill: Drill | undefined): Promise<Partial<SessionSta
   return session ? atNextItem(session) : { phase: 'locked' };
 }
 
+function closePlanIfOver(): void {
+  const planDate = useSession.getState().session?.planDate;
+  if (planDate && planTime(planDate, now()) === null) useSession.setState({ phase: 'dayEnded' });
+}
+
 /** Returns the way to leave it. A screen that is still sliding away can't end the session after its own. */
 export function startSession(drill: Drill | undefined): () => void {
   leaveSession();
@@ -95,7 +101,11 @@ export function startSession(drill: Drill | undefined): () => void {
   void openSession(drill)
     .catch((): Partial<SessionState> => ({ phase: 'failed' }))
     .then((opened) => stopwatch === own && useSession.setState(opened));
-  return () => void (stopwatch === own && leaveSession());
+  const stopWatchingApp = onForegroundChange(closePlanIfOver);
+  return () => {
+    stopWatchingApp();
+    if (stopwatch === own) leaveSession();
+  };
 }
 
 async function findConfusedWord(

@@ -20,7 +20,7 @@ function finishedDay({ today }: ReturnType<typeof useToday.getState>): string | 
 }
 
 function watchClock(): () => void {
-  let day = dayOf(now());
+  let day = useToday.getState().today?.plan.date;
   let expired = false;
   const timer = setInterval(() => {
     if (day !== dayOf(now())) void refreshToday();

@@ -51,11 +51,13 @@ export function Deck({ cardKey, face, swipes, lastSide, hasMore }: Props): React
 }
 
 const styles = StyleSheet.create({
-  deck: { flex: 1, marginHorizontal: space.l, marginTop: space.xxs, marginBottom: space.s },
+  deck: { flex: 1, marginHorizontal: space.l, marginTop: space.xxs, marginBottom: space.m },
   behind: {
     position: 'absolute',
     top: space.s,
-    bottom: -space.xs,
+    bottom: -space.s,
+    borderWidth: 1,
+    borderColor: color.border,
     left: space.s,
     right: space.s,
     borderRadius: radius.study,

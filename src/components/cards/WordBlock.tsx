@@ -50,6 +50,17 @@ export function Example({ word, index }: { word: Word; index: number }): ReactEl
   );
 }
 
+export function Gloss({ word }: { word: Word }): ReactElement {
+  return (
+    <Label size={14} color={color.textOnTint}>
+      <Label size={14} weight="bold">
+        {word.lemma}
+      </Label>
+      {`: ${word.meaning}`}
+    </Label>
+  );
+}
+
 /** The same block on flashcards, review cards and word detail. */
 export function WordBlock({ word }: { word: Word }): ReactElement {
   return (

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 
 import { strings } from '@/constants/strings';
-import { color, font, space } from '@/constants/theme';
+import { color, font, radius, space } from '@/constants/theme';
 import { MAX_TYPED_LENGTH } from '@/rules/text';
 
 import { IconButton } from './Button';
@@ -53,5 +53,7 @@ const styles = StyleSheet.create({
     fontSize: 16,
     fontFamily: font.medium,
     color: color.text,
+    outlineColor: color.blue500,
+    borderRadius: radius.row,
   },
 });

@@ -2,7 +2,7 @@ import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { Platform, Pressable, StyleSheet } from 'react-native';
 import type { GestureResponderEvent, PressableProps, StyleProp, View, ViewStyle } from 'react-native';
 
-import { TOUCH_TARGET } from '@/constants/theme';
+import { TOUCH_TARGET, color } from '@/constants/theme';
 
 const DOUBLE_TAP_MS = 300;
 const DOUBLE_TAP_DISTANCE = 24;
@@ -11,6 +11,8 @@ const DOUBLE_TAP_DISTANCE = 24;
 let lastTap = { at: -Infinity, x: 0, y: 0 };
 
 function isSecondTap({ nativeEvent }: GestureResponderEvent): boolean {
+  // A key press in a browser comes with no native event.
+  if (!nativeEvent) return false;
   const tap = { at: performance.now(), x: nativeEvent.pageX, y: nativeEvent.pageY };
   // A browser counts the clicks itself.
   const { detail } = nativeEvent as { detail?: number };
@@ -48,6 +50,6 @@ export function Tappable({ onPress, style, takeFocus, ...rest }: TappableProps):
 }
 
 const styles = StyleSheet.create({
-  target: { minHeight: TOUCH_TARGET, minWidth: TOUCH_TARGET },
+  target: { minHeight: TOUCH_TARGET, minWidth: TOUCH_TARGET, outlineColor: color.blue500, outlineOffset: 2 },
   pressed: { opacity: 0.65 },
 });

@@ -97,7 +97,7 @@ export function CardItem({ subject, item, turn, hasMore, onReply }: Props): Reac
                 compact={choices.length > 2}
                 takeFocus={grade === 'good'}
                 onPress={() => void give(grade)}
-                style={styles.choice}
+                style={[styles.choice, { minWidth: `${84 / choices.length}%` }]}
               />
             ))}
           </View>
@@ -115,5 +115,5 @@ export function CardItem({ subject, item, turn, hasMore, onReply }: Props): Reac
 
 const styles = StyleSheet.create({
   front: { gap: space.l },
-  choice: { flexGrow: 1, minHeight: 52, minWidth: '21%' },
+  choice: { flexGrow: 1, minHeight: 52 },
 });

@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { strings } from '@/constants/strings';
+import { space } from '@/constants/theme';
 import { play, setSoundOff, useUnavailable } from '@/stores/sound';
 
 import { Button } from '../common/Button';
@@ -30,7 +31,7 @@ export function Listen({ asset, rate }: { asset: string; rate?: number }): React
           label={strings.audio.slow}
           aria-label={strings.audio.playSlowly}
           onPress={() => void play(asset, SLOW_RATE)}
-          style={{ paddingHorizontal: 16 }}
+          style={{ paddingHorizontal: space.m }}
         />
       )}
     </View>

@@ -7,7 +7,7 @@ import { markForms } from '@/rules/text';
 
 import { PhraseBlock } from '../cards/PhraseBlock';
 import { Button } from '../common/Button';
-import { Label } from '../common/Label';
+import { Caption, Label } from '../common/Label';
 import { layout } from '../common/layout';
 import { Tappable, type TappableProps } from '../common/Tappable';
 import { Listen } from './Listen';
@@ -38,7 +38,9 @@ export function PhraseOrderItem({ phrase, item, session, feedback, onReply }: Ph
         instruction={strings.items.phraseIntro}
         prompt={<PhraseBlock phrase={phrase} size={24} segments={markForms(phrase.text, forms)} />}
         footer={<Button takeFocus label={strings.items.ready} onPress={() => setHasRead(true)} />}
-      />
+      >
+        <Caption centered>{strings.items.phraseOrderNext}</Caption>
+      </Question>
     );
   }
 

@@ -1,16 +1,14 @@
 import { useEffect, useState, type ReactElement } from 'react';
-import { Switch, View } from 'react-native';
 
 import { strings } from '@/constants/strings';
-import { color } from '@/constants/theme';
 import { productionProblem } from '@/rules/answers';
 import { autoplay, play, useSound, useUnavailable } from '@/stores/sound';
 
 import { PhraseBlock } from '../cards/PhraseBlock';
 import { Headword } from '../cards/WordBlock';
+import { Button } from '../common/Button';
 import { Chips } from '../common/Chips';
 import { Label } from '../common/Label';
-import { layout } from '../common/layout';
 import { ClozeSentence } from './GapSentence';
 import { Listen, useTextInstead } from './Listen';
 import { TypedQuestion } from './TypedQuestion';
@@ -105,18 +103,17 @@ export function ListeningLabItem({ phrase, ...props }: PhraseItemProps): ReactEl
         nameOf={(value) => `${value}×`}
         onSelect={playAt}
       />
-      <View style={layout.spread}>
-        <Label>{strings.audio.hideText}</Label>
-        <Switch
-          aria-label={strings.audio.hideText}
-          value={hidden && !unavailable}
-          disabled={unavailable}
-          onValueChange={setHidden}
-          trackColor={{ true: color.blue200, false: color.disabled }}
-          thumbColor={color.card}
-          hitSlop={12}
+      {!unavailable && (
+        <Button
+          role="switch"
+          aria-checked={hidden}
+          compact
+          look={hidden ? 'info' : 'quiet'}
+          icon={hidden ? 'checkbox' : 'square-outline'}
+          label={strings.audio.hideText}
+          onPress={() => setHidden(!hidden)}
         />
-      </View>
+      )}
       {(!hidden || unavailable) && (
         <Label size={20} weight="semibold">
           {phrase.text}

@@ -1,5 +1,5 @@
 import { useFocusEffect, useNavigation } from '@react-navigation/native';
-import { useCallback, useRef, type ReactElement } from 'react';
+import { useCallback, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Waiting } from '@/components/common/EmptyState';
@@ -73,14 +73,7 @@ function Overview({ plan, streak, bestStreak, dueWords, week }: Today): ReactEle
 
 export function HomeScreen(): ReactElement {
   const { today, failed } = useToday();
-  // At launch, today has only just been read.
-  const isFresh = useRef(today !== null);
-  useFocusEffect(
-    useCallback(() => {
-      if (!isFresh.current) void refreshToday();
-      isFresh.current = false;
-    }, []),
-  );
+  useFocusEffect(useCallback(() => void refreshToday(), []));
   return (
     <Screen
       tab

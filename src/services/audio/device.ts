@@ -24,17 +24,17 @@ export async function watchMuted(listener: (muted: boolean) => void): Promise<()
     listener(state.volumeOff || state.switchOff);
   };
   // Android reports its other streams too, so every change is answered with a reading of the media volume.
-  const readVolume = (): Promise<void> =>
+  const readVolume = (trustZero: boolean): Promise<void> =>
     manager.getVolume().then(
-      ({ volume }) => report({ volumeOff: volume === 0 }),
+      ({ volume }) => void ((volume > 0 || trustZero) && report({ volumeOff: volume === 0 })),
       () => undefined,
     );
   const subscriptions = [
-    manager.addVolumeListener(readVolume),
+    manager.addVolumeListener(() => readVolume(true)),
     manager.addSilentListener(({ isMuted }) => report({ switchOff: isMuted })),
   ];
-  const secondReading = setTimeout(readVolume, SECOND_READING_MS);
-  await readVolume();
+  const secondReading = setTimeout(() => readVolume(true), SECOND_READING_MS);
+  await readVolume(false);
   return () => {
     clearTimeout(secondReading);
     subscriptions.forEach((subscription) => subscription.remove());

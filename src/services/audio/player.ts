@@ -1,4 +1,5 @@
 import { createAudioPlayer, setAudioModeAsync, type AudioPlayer, type AudioSource } from 'expo-audio';
+import { Platform } from 'react-native';
 
 import { clipFolders } from '../../../assets/generated/clips';
 import { onForegroundChange } from '../clock';
@@ -51,8 +52,9 @@ export function playClip(asset: string, rate: number): Playback {
     settle = undefined;
     clearTimeout(startLimit);
     stopWatchingApp();
+    // Pausing gives Android its audio focus back. On iOS it would close the audio session under the next clip.
+    if (Platform.OS === 'android') player?.pause();
     // A player that is only paused would resume by itself after an interruption.
-    player?.pause();
     player?.release();
   }
 

@@ -1,5 +1,5 @@
-import { Directory } from 'expo-file-system';
-import { defaultDatabaseDirectory, importDatabaseFromAssetAsync, openDatabaseAsync } from 'expo-sqlite';
+import { Directory, Paths } from 'expo-file-system';
+import { importDatabaseFromAssetAsync, openDatabaseAsync } from 'expo-sqlite';
 import type { SQLiteDatabase, SQLiteOpenOptions } from 'expo-sqlite';
 
 import contentAsset from '../../../assets/generated/content.db';
@@ -21,10 +21,18 @@ async function install(options: SQLiteOpenOptions, forceOverwrite: boolean): Pro
   }
 }
 
-export async function openContentFile(options: SQLiteOpenOptions, sqliteStarted: Promise<unknown>): Promise<SQLiteDatabase> {
-  await sqliteStarted;
-  for (const file of new Directory(`file://${defaultDatabaseDirectory}`).list()) {
+async function removeOlderEditions(): Promise<void> {
+  for (const file of new Directory(Paths.document, 'SQLite').list()) {
     if (file.name.startsWith('content-') && !file.name.startsWith(NAME)) file.delete();
   }
+}
+
+export async function openContentFile(
+  options: SQLiteOpenOptions,
+  sqliteStarted: Promise<unknown>,
+): Promise<SQLiteDatabase> {
+  await sqliteStarted;
+  // An old copy only takes space, so it must never keep the app from opening.
+  await removeOlderEditions().catch(() => undefined);
   return install(options, false).catch(() => install(options, true));
 }

@@ -1,6 +1,7 @@
 import type { DateTriggerInput, NotificationContentInput } from 'expo-notifications';
 import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest';
 
+/* eslint-disable import/no-duplicates -- the linter resolves both names to the browser's file */
 import * as phoneReminders from './index';
 import * as webReminders from './index.web';
 

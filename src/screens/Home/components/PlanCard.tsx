@@ -64,6 +64,7 @@ export function PlanCard({ plan, onOpen }: { plan: DailyPlan; onOpen: () => void
   const total = plan.steps.length;
   return (
     <LinearGradient
+      testID="plan-card"
       colors={[color.blue700, color.blue900]}
       start={{ x: 0, y: 0 }}
       end={{ x: 1, y: 1 }}

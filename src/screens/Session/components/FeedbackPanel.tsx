@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { PhraseBlock } from '@/components/cards/PhraseBlock';
-import { Example } from '@/components/cards/WordBlock';
+import { Example, Gloss } from '@/components/cards/WordBlock';
 import { Button } from '@/components/common/Button';
 import { Icon, type IconName } from '@/components/common/Icon';
 import { Label } from '@/components/common/Label';
@@ -61,15 +61,8 @@ function WordFeedback({ word, feedback }: { word: Word; feedback: Feedback }): R
         </View>
         <Speaker asset={word.audioAsset} text={word.lemma} />
       </View>
-      {confusedWith && judgement.verdict !== 'correct' && (
-        <Label size={14} color={color.textOnTint}>
-          <Label size={14} weight="bold">
-            {confusedWith.lemma}
-          </Label>
-          {`: ${confusedWith.meaning}`}
-        </Label>
-      )}
       <Example word={word} index={isFirstMeeting ? 0 : 1} />
+      {confusedWith && judgement.verdict !== 'correct' && <Gloss word={confusedWith} />}
     </>
   );
 }

@@ -1,8 +1,7 @@
 import { useCallback, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import Svg, { Path } from 'react-native-svg';
 
 import { Waiting } from '@/components/common/EmptyState';
-import { Icon } from '@/components/common/Icon';
 import { strings } from '@/constants/strings';
 import { color } from '@/constants/theme';
 import { wholeMinutes } from '@/rules/minutes';
@@ -21,12 +20,13 @@ const text = strings.summary;
 
 function Flame(): ReactElement {
   return (
-    <View style={styles.flame}>
-      <Icon name="flame" size={88} color={color.flame} />
-      <View style={styles.core}>
-        <Icon name="water" size={42} color={color.flameCore} />
-      </View>
-    </View>
+    <Svg width={88} height={88} viewBox="0 0 64 64" aria-hidden>
+      <Path
+        fill={color.flame}
+        d="M34 2c2 12 20 19 20 38a22 22 0 0 1-44 0c0-9 4-15 9-20 1 4 2 6 5 8 0-11 3-20 10-26z"
+      />
+      <Path fill={color.flameCore} d="M33 28c1 7 11 11 11 21a12 12 0 0 1-24 0c0-9 9-12 13-21z" />
+    </Svg>
   );
 }
 
@@ -63,8 +63,3 @@ export function PlanSummary({
     />
   );
 }
-
-const styles = StyleSheet.create({
-  flame: { alignItems: 'center' },
-  core: { position: 'absolute', bottom: 6 },
-});

@@ -9,6 +9,8 @@ import { WIDEST_COLUMN, color, font, space } from '@/constants/theme';
 import { wholeMinutes } from '@/rules/minutes';
 import type { DayMinutes } from '@/services/database/history';
 
+// Keeps the axis on whole minutes.
+const AXIS_STEP = 10;
 const THEME = {
   background: color.card,
   plotBackground: color.card,
@@ -37,6 +39,7 @@ export function MinutesChart({ days }: { days: readonly DayMinutes[] }): ReactEl
         height={170}
         theme={THEME}
         barRadius={4}
+        yDomain={[0, Math.ceil(Math.max(...bars.map(({ minutes }) => minutes)) / AXIS_STEP) * AXIS_STEP]}
         formatXLabel={(day) => dayjs(day).format('D')}
       />
     </View>
