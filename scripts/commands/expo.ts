@@ -1,0 +1,25 @@
+import { runTool, type RunOptions } from './run';
+
+const SETTINGS = {
+  EXPO_NO_TELEMETRY: '1',
+  EXPO_OFFLINE: process.env.EXPO_OFFLINE ?? '1',
+  // Expo would otherwise rewrite tsconfig.json.
+  EXPO_NO_TYPESCRIPT_SETUP: '1',
+  // With nobody at a terminal, the dev server has no use for its desktop debugger, which it would download.
+  EXPO_UNSTABLE_HEADLESS: process.env.EXPO_UNSTABLE_HEADLESS ?? (process.stdout.isTTY ? '0' : '1'),
+};
+
+// An export lists every asset, and some 9,000 of ours are clips, in 128 modules.
+const CLIP_LISTING = /\.mp3\b.*\(\d.*B\)|[\\/]\d{3}-[0-9a-f]{32}\.js/;
+
+export function runExpo(args: readonly string[], options: RunOptions = {}): Promise<void> {
+  return runTool('expo', args, { ...options, env: { ...SETTINGS, ...options.env } });
+}
+
+export function exportApp(directory: string, args: readonly string[]): Promise<void> {
+  return runExpo(['export', '--output-dir', directory, ...args], { hide: CLIP_LISTING });
+}
+
+export function exportWeb(directory: string, args: readonly string[] = []): Promise<void> {
+  return exportApp(directory, ['--platform', 'web', ...args]);
+}
