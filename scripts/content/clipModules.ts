@@ -10,7 +10,10 @@ export function writeClipModules(): void {
   const folders = readdirSync(AUDIO_DIRECTORY).filter((name) => /^\d+$/.test(name));
   mkdirSync(directory, { recursive: true });
   for (const folder of folders) {
-    writeFileSync(path.join(directory, `${folder}.ts`), `export default require.context('../../audio/${folder}');\n`);
+    writeFileSync(
+      path.join(directory, `${folder}.ts`),
+      `export default require.context('../../audio/${folder}');\n`,
+    );
   }
   const loaders = folders.map((folder) => `  '${folder}': () => import('./${folder}'),\n`).join('');
   const type = 'Record<string, () => Promise<{ default: (file: string) => unknown }>>';

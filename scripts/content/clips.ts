@@ -2,7 +2,7 @@ import { createHash } from 'node:crypto';
 import { existsSync, readFileSync, readdirSync } from 'node:fs';
 import path from 'node:path';
 
-import { ROOT, type Pronunciations, type Source } from './source';
+import { ROOT, type Pronunciations, type Source, type Take } from './source';
 
 export const AUDIO_DIRECTORY = path.join(ROOT, 'assets/audio');
 export const MANIFEST_FILE = path.join(ROOT, 'assets/clips.json');
@@ -22,6 +22,8 @@ export interface Clip {
   readings: Record<string, string>;
   /** Heteronyms in the sentence whose sense nobody has stored yet. */
   undecided: string[];
+  /** Another delivery, for a clip that came out badly with the usual one. */
+  take?: Take;
 }
 
 export const clipName = {
@@ -41,8 +43,9 @@ export function clipPath(name: string): string {
   return `${String(folder).padStart(3, '0')}/${name}.mp3`;
 }
 
-export function clipKey({ text, voice, ipa, readings }: Clip): string {
-  return digest(JSON.stringify([text, voice, ipa, readings])).toString('hex', 0, 8);
+export function clipKey({ text, voice, ipa, readings, take }: Clip): string {
+  const parts = [text, voice, ipa, readings, ...(take ? [take] : [])];
+  return digest(JSON.stringify(parts)).toString('hex', 0, 8);
 }
 
 function sentenceClip(name: string, text: string, voice: Voice, stored: Pronunciations): Clip {
@@ -63,14 +66,16 @@ export function listClips({ categories, lessons, pronunciations }: Source): Clip
     .flatMap((lesson) => lesson.words)
     .flatMap(({ id, lemma, ipa, examples }): Clip[] => [
       { name: clipName.word(id), text: lemma, voice: 'af_heart', ipa, readings: {}, undecided: [] },
-      ...examples.map((text, index) => sentenceClip(clipName.example(id, index), text, 'af_heart', pronunciations)),
+      ...examples.map((text, index) =>
+        sentenceClip(clipName.example(id, index), text, 'af_heart', pronunciations),
+      ),
     ]);
   const phraseClips = categories.flatMap((category) =>
     category.phrases.map(({ id, text }, index) =>
       sentenceClip(clipName.phrase(id), text, index % 3 === 2 ? 'am_michael' : 'af_heart', pronunciations),
     ),
   );
-  return [...wordClips, ...phraseClips];
+  return [...wordClips, ...phraseClips].map((clip) => ({ ...clip, take: pronunciations.takes[clip.name] }));
 }
 
 /** The key that each committed clip was made from, by clip name. */

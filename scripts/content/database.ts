@@ -33,9 +33,16 @@ export function toDatabase({ categories, words, phrases }: Records): Buffer {
   }
   for (const phrase of phrases) {
     const { id, categoryId, premium, text, linkedWordIds } = phrase;
-    const row = insert('INSERT INTO phrases VALUES (?, ?, ?, ?)', id, categoryId, Number(premium), JSON.stringify(phrase));
+    const row = insert(
+      'INSERT INTO phrases VALUES (?, ?, ?, ?)',
+      id,
+      categoryId,
+      Number(premium),
+      JSON.stringify(phrase),
+    );
     insert('INSERT INTO phrase_search (rowid, text) VALUES (?, ?)', row, plainText(text));
-    for (const wordId of linkedWordIds) insert('INSERT INTO links SELECT rowid, ? FROM words WHERE id = ?', row, wordId);
+    for (const wordId of linkedWordIds)
+      insert('INSERT INTO links SELECT rowid, ? FROM words WHERE id = ?', row, wordId);
   }
   database.exec("INSERT INTO phrase_search (phrase_search) VALUES ('optimize'); VACUUM");
   return database.serialize();

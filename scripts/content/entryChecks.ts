@@ -40,15 +40,24 @@ function wordFindings(word: WordEntry, lesson: Lesson): Finding[] {
     [hasWord(word.clozeSentence), 'the cloze contains the word'],
     [/\ban? ___/i.test(word.clozeSentence) && startsWithVowel.size > 1, 'the article gives the cloze away'],
     [new Set(options).size < options.length, 'the cloze options repeat'],
-    [word.distractors.some((other) => word.closeTo.includes(other)), 'a distractor is listed as close in meaning'],
+    [
+      word.distractors.some((other) => word.closeTo.includes(other)),
+      'a distractor is listed as close in meaning',
+    ],
     [word.image !== null && !pictureExists(word.image), `there is no picture called ${word.image}`],
-    [quizRivals(word, lesson).length < 3, 'the lesson has fewer than three clearly different words for its quiz'],
+    [
+      quizRivals(word, lesson).length < 3,
+      'the lesson has fewer than three clearly different words for its quiz',
+    ],
   ];
 }
 
 function phraseFindings({ text }: PhraseEntry): Finding[] {
   const { least, most } = PHRASE_LENGTH;
-  return [...sentenceFindings(text), [length(text) < least || length(text) > most, `needs ${least} to ${most} words`]];
+  return [
+    ...sentenceFindings(text),
+    [length(text) < least || length(text) > most, `needs ${least} to ${most} words`],
+  ];
 }
 
 /** What makes a single entry unfit to show. The build refuses these. */

@@ -63,7 +63,9 @@ function containedWordFinder(words: readonly WordEntry[]): (text: string) => str
   }
   return (text) => {
     const tokens = wordsOf(text);
-    const candidates = new Set(tokens.flatMap((token) => [...(byFirstWord.get(token.replace(/'s$/, '')) ?? [])]));
+    const candidates = new Set(
+      tokens.flatMap((token) => [...(byFirstWord.get(token.replace(/'s$/, '')) ?? [])]),
+    );
     return [...candidates].filter((word) => findForms(tokens, word.forms).length > 0).map(({ id }) => id);
   };
 }
@@ -90,7 +92,12 @@ export function toRecords({ categories, lessons }: Source): Records {
     });
   });
   return {
-    categories: categories.map(({ id, name, icon }, index) => ({ id, name, iconAsset: picture(icon), order: index + 1 })),
+    categories: categories.map(({ id, name, icon }, index) => ({
+      id,
+      name,
+      iconAsset: picture(icon),
+      order: index + 1,
+    })),
     words: lessons.flatMap(lessonWords),
     phrases,
   };

@@ -28,16 +28,23 @@ const wordEntry = z.object({
 const lessonFile = z.object({ title: text, categoryId: id, words: z.array(wordEntry) });
 const phraseEntry = z.object({ id, text, level: z.enum(LEVELS), translationNote: text.nullable() });
 const categoryEntry = z.object({ id, name: text, icon: text });
+const take = z.strictObject({
+  ending: z.enum(['.', '!', ',']).optional(),
+  splitEnd: z.literal(true).optional(),
+  speed: z.number().min(0.8).max(1.2).optional(),
+});
 const pronunciationFile = z.object({
   always: z.record(z.string(), text),
   heteronyms: z.record(z.string(), z.record(z.string(), text)),
   senses: z.record(id, z.record(z.string(), text)),
+  takes: z.record(id, take),
 });
 
 export type WordEntry = z.infer<typeof wordEntry>;
 export type Lesson = z.infer<typeof lessonFile> & { file: string; level: Level };
 export type PhraseEntry = z.infer<typeof phraseEntry>;
 export type CategoryEntry = z.infer<typeof categoryEntry> & { file: string; phrases: PhraseEntry[] };
+export type Take = z.infer<typeof take>;
 export type Pronunciations = z.infer<typeof pronunciationFile>;
 
 export interface Source {
@@ -89,5 +96,9 @@ export function readSource(directory: string = path.join(ROOT, 'content')): Sour
       .map((name) => `${folder}/${name}`)
       .map((file) => ({ ...readFile(directory, file, lessonFile), file, level }));
   });
-  return { categories, lessons, pronunciations: readFile(directory, 'pronunciations.json', pronunciationFile) };
+  return {
+    categories,
+    lessons,
+    pronunciations: readFile(directory, 'pronunciations.json', pronunciationFile),
+  };
 }

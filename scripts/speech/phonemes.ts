@@ -1,6 +1,7 @@
 import { phonemize } from 'phonemizer';
 
 import { SPOKEN_WORD, type Clip } from '../content/clips';
+import type { Take } from '../content/source';
 
 type Rewrites = readonly (readonly [RegExp, string])[];
 
@@ -29,6 +30,13 @@ const FROM_ESPEAK: Rewrites = [
   [/ʲ/g, ''],
   [/x/g, 'k'],
   [/ʔ/g, 't'],
+];
+
+// Kokoro may cut a lone word's last symbol short ("match" as "mat"), and two symbols get more time.
+const SPLIT_END: Rewrites = [
+  [/ʤ$/, 'dʒ'],
+  [/ʧ$/, 'tʃ'],
+  [/O$/, 'oʊ'],
 ];
 
 const VOWEL = 'AIWYOaeiuæɑɔəɛɜɪʊʌ';
@@ -72,6 +80,10 @@ async function fromSentence({ text, readings }: Clip): Promise<string> {
   return spoken.replace(STAND_IN.spoken, () => stored.shift() ?? '');
 }
 
+function fromHeadword(ipa: string, { ending = '', splitEnd }: Take = {}): string {
+  return rewrite(fromIpa(ipa), splitEnd ? SPLIT_END : []) + ending;
+}
+
 export async function phonemesOf(clip: Clip): Promise<string> {
-  return clip.ipa === null ? fromSentence(clip) : fromIpa(clip.ipa);
+  return clip.ipa === null ? fromSentence(clip) : fromHeadword(clip.ipa, clip.take);
 }

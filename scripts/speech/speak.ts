@@ -53,11 +53,13 @@ async function main(): Promise<void> {
 
   // Workers start in turn, so that only the first downloads the model.
   const running: Promise<void>[] = [];
-  while (queue.length > 0 && running.length < availableParallelism()) running.push(drain(await startWorker()));
+  while (queue.length > 0 && running.length < availableParallelism())
+    running.push(drain(await startWorker()));
   await Promise.all(running);
 
   const undecided = all.filter((clip) => clip.undecided.length > 0);
-  for (const clip of undecided) console.error(`${clip.name}: store the sense of ${clip.undecided.join(', ')}`);
+  for (const clip of undecided)
+    console.error(`${clip.name}: store the sense of ${clip.undecided.join(', ')}`);
   if (undecided.length > 0) process.exitCode = 1;
 }
 

@@ -5,7 +5,7 @@ import { phonemesOf } from './phonemes';
 
 void loadSpeaker().then((speak) => {
   process.on('message', async (clip: Clip) => {
-    process.send?.(await toMp3(await speak(await phonemesOf(clip), clip.voice, 1)));
+    process.send?.(await toMp3(await speak(await phonemesOf(clip), clip.voice, clip.take?.speed ?? 1)));
   });
   process.send?.('ready');
 });
