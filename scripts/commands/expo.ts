@@ -1,3 +1,4 @@
+import { addCompileHints } from './compileHints';
 import { runTool, type RunOptions } from './run';
 
 const SETTINGS = {
@@ -20,6 +21,7 @@ export function exportApp(directory: string, args: readonly string[]): Promise<v
   return runExpo(['export', '--output-dir', directory, ...args], { hide: CLIP_LISTING });
 }
 
-export function exportWeb(directory: string, args: readonly string[] = []): Promise<void> {
-  return exportApp(directory, ['--platform', 'web', ...args]);
+export async function exportWeb(directory: string, args: readonly string[] = []): Promise<void> {
+  await exportApp(directory, ['--platform', 'web', ...args]);
+  addCompileHints(directory);
 }

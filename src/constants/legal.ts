@@ -19,7 +19,7 @@ export const legal: Record<LegalPage, LegalText> = {
       ],
       [
         'Backups',
-        'On Android, the app is left out of cloud backups. On an iPhone, your own device backup (iCloud or a computer) includes the app’s data, unless you turn that off in the phone’s settings.',
+        'On Android, the app is left out of cloud backups, but copying your phone directly to a new one brings your progress along. On an iPhone, your own device backup (iCloud or a computer) includes the app’s data, unless you turn that off in the phone’s settings.',
       ],
       [
         'Purchases',

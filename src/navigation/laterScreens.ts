@@ -1,4 +1,7 @@
 // Everything that Home can do without. It is one module so that a browser fetches it as one file, after Home shows.
+// The deck's largest library runs now, while the learner reads Home, and not on the tap on Continue.
+import 'react-native-gesture-handler';
+
 export { ExercisesScreen } from '@/screens/Exercises/ExercisesScreen';
 export { LegalScreen } from '@/screens/Legal/LegalScreen';
 export { OnboardingScreen } from '@/screens/Onboarding/OnboardingScreen';

@@ -52,7 +52,7 @@ export function autoplay(asset: string, rate: number = 1): void {
   if (!isQuiet(useSound.getState())) void play(asset, rate);
 }
 
-/** Looks a clip up ahead of its tap. A failure shows when it is played. */
+/** Looks a clip up while the finger is still down. A failure shows when it is played. */
 export function expectClip(asset: string): void {
   findClip(asset).catch(() => undefined);
 }

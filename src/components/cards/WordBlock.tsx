@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, Text, View, useWindowDimensions } from 'react-native';
 
 import { color, radius, space } from '@/constants/theme';
@@ -23,7 +23,7 @@ export function PicturePanel({ svg, label }: { svg: string; label?: string }): R
   );
 }
 
-export function Headword({ word }: { word: Word }): ReactElement {
+export const Headword = memo(function Headword({ word }: { word: Word }): ReactElement {
   return (
     <View style={layout.tightStack}>
       <View style={layout.row}>
@@ -38,7 +38,7 @@ export function Headword({ word }: { word: Word }): ReactElement {
       </View>
     </View>
   );
-}
+});
 
 export function Example({ word, index }: { word: Word; index: number }): ReactElement {
   const text = word.examples[index] ?? '';

@@ -1,5 +1,5 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 
 import { color as palette } from '@/constants/theme';
 
@@ -12,6 +12,6 @@ interface Props {
 }
 
 /** Always decoration: the control around it carries the label. */
-export function Icon({ name, size = 24, color = palette.blue700 }: Props): ReactElement {
+export const Icon = memo(function Icon({ name, size = 24, color = palette.blue700 }: Props): ReactElement {
   return <Ionicons name={name} size={size} color={color} aria-hidden />;
-}
+});

@@ -1,5 +1,5 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useEffect, type ReactElement } from 'react';
+import { memo, useCallback, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { strings } from '@/constants/strings';
@@ -19,19 +19,20 @@ interface Props {
   large?: boolean;
 }
 
-export function Speaker({ asset, text, rate, large }: Props): ReactElement {
+export const Speaker = memo(function Speaker({ asset, text, rate, large }: Props): ReactElement {
   const filled = useSound((state) => state.playing === asset) !== Boolean(large);
-  useEffect(() => expectClip(asset), [asset]);
+
   return (
     <Tappable
       aria-label={text ? strings.audio.play(text) : strings.audio.playHidden}
+      onPressIn={() => expectClip(asset)}
       onPress={() => void play(asset, rate)}
       style={[layout.center, styles.speaker, large && styles.large, filled && styles.filled]}
     >
       <Icon name="volume-high" size={large ? 34 : 20} color={filled ? color.card : color.blue700} />
     </Tappable>
   );
-}
+});
 
 /** Every screen with sound has one. It also stops the sound when the screen is left. */
 export function AudioNotice(): ReactElement | null {

@@ -16,5 +16,5 @@ export function Tag({ text, look = 'info' }: { text: string; look?: keyof typeof
 }
 
 const styles = StyleSheet.create({
-  tag: { borderRadius: radius.tag, paddingHorizontal: space.xs, paddingVertical: 3 },
+  tag: { flexShrink: 1, borderRadius: radius.tag, paddingHorizontal: space.xs, paddingVertical: 3 },
 });
