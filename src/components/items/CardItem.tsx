@@ -97,7 +97,7 @@ export function CardItem({ subject, item, turn, hasMore, onReply }: Props): Reac
                 compact={choices.length > 2}
                 takeFocus={grade === 'good'}
                 onPress={() => void give(grade)}
-                style={[styles.choice, { minWidth: `${84 / choices.length}%` }]}
+                style={[styles.choice, choices.length > 2 ? styles.quarter : styles.half]}
               />
             ))}
           </View>
@@ -116,4 +116,7 @@ export function CardItem({ subject, item, turn, hasMore, onReply }: Props): Reac
 const styles = StyleSheet.create({
   front: { gap: space.l },
   choice: { flexGrow: 1, minHeight: 52 },
+  half: { flexBasis: '42%' },
+  // Large text makes the four grades wrap to a second row.
+  quarter: { minWidth: '21%' },
 });
