@@ -80,8 +80,8 @@ async function fromSentence({ text, readings }: Clip): Promise<string> {
   return spoken.replace(STAND_IN.spoken, () => stored.shift() ?? '');
 }
 
-function fromHeadword(ipa: string, { ending = '', splitEnd }: Take = {}): string {
-  return rewrite(fromIpa(ipa), splitEnd ? SPLIT_END : []) + ending;
+function fromHeadword(ipa: string, { ending, splitEnd }: Take = {}): string {
+  return rewrite(fromIpa(ipa), splitEnd ? SPLIT_END : []) + (ending ?? '');
 }
 
 export async function phonemesOf(clip: Clip): Promise<string> {
