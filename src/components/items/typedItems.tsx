@@ -12,7 +12,7 @@ import { Label } from '../common/Label';
 import { ClozeSentence } from './GapSentence';
 import { Listen, useTextInstead } from './Listen';
 import { TypedQuestion } from './TypedQuestion';
-import type { PhraseItemProps, WordItemProps } from './types';
+import type { ItemProps, PhraseItemProps, WordItemProps } from './types';
 import { useAutoplay } from './useAutoplay';
 
 const LAB_RATES = [0.75, 1, 1.25];
@@ -30,13 +30,20 @@ export function TypingItem({ word, ...props }: WordItemProps): ReactElement {
   return <TypedQuestion {...props} instruction={strings.items.typing} prompt={prompt} />;
 }
 
-export function DictationItem({ word, ...props }: WordItemProps): ReactElement {
-  const copied = useTextInstead(word.audioAsset);
-  useAutoplay(word.audioAsset);
+interface DictationProps extends ItemProps {
+  asset: string;
+  /** Takes the place of the sound when that is unavailable. */
+  text: ReactElement;
+  hint?: string;
+}
+
+function Dictation({ asset, text, hint, ...props }: DictationProps): ReactElement {
+  const copied = useTextInstead(asset);
+  useAutoplay(asset);
   const prompt = (
     <>
-      {copied ? <Headword word={word} /> : <Listen asset={word.audioAsset} />}
-      <Label centered={!copied}>{word.meaning}</Label>
+      {copied ? text : <Listen asset={asset} />}
+      {hint && <Label centered={!copied}>{hint}</Label>}
     </>
   );
   return (
@@ -47,6 +54,10 @@ export function DictationItem({ word, ...props }: WordItemProps): ReactElement {
       prompt={prompt}
     />
   );
+}
+
+export function DictationItem({ word, ...props }: WordItemProps): ReactElement {
+  return <Dictation {...props} asset={word.audioAsset} text={<Headword word={word} />} hint={word.meaning} />;
 }
 
 export function ProductionItem({ word, ...props }: WordItemProps): ReactElement {
@@ -67,17 +78,7 @@ export function ProductionItem({ word, ...props }: WordItemProps): ReactElement 
 }
 
 export function PhraseDictationItem({ phrase, ...props }: PhraseItemProps): ReactElement {
-  const copied = useTextInstead(phrase.audioAsset);
-  useAutoplay(phrase.audioAsset);
-  const prompt = copied ? <PhraseBlock phrase={phrase} size={22} /> : <Listen asset={phrase.audioAsset} />;
-  return (
-    <TypedQuestion
-      {...props}
-      copied={copied}
-      instruction={strings.items[copied ? 'copy' : 'dictation']}
-      prompt={prompt}
-    />
-  );
+  return <Dictation {...props} asset={phrase.audioAsset} text={<PhraseBlock phrase={phrase} size={22} />} />;
 }
 
 export function ListeningLabItem({ phrase, ...props }: PhraseItemProps): ReactElement {

@@ -9,11 +9,11 @@ export function toSql(database: SQLiteDatabase): Sql {
   // A statement serves one caller at a time, and is not trusted again after an error.
   async function withStatement<Result>(
     source: string,
-    use: (statement: SQLiteStatement) => Promise<Result>,
+    work: (statement: SQLiteStatement) => Promise<Result>,
   ): Promise<Result> {
     const statement = idle.get(source)?.pop() ?? (await database.prepareAsync(source));
     try {
-      const result = await use(statement);
+      const result = await work(statement);
       idle.set(source, [...(idle.get(source) ?? []), statement]);
       return result;
     } catch (error) {
