@@ -13,9 +13,3 @@ function records<Entry>(table: string): Entry[] {
 
 export const WORDS = records<Word>('words');
 export const PHRASES = records<Phrase>('phrases');
-
-export function wordWithId(id: string): Word {
-  const word = WORDS.find((entry) => entry.id === id);
-  if (!word) throw new Error(`The course has no word ${id}`);
-  return word;
-}

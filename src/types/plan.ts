@@ -26,7 +26,6 @@ export const PHRASE_ITEM_KINDS = [
   'listeningLab',
   'phraseReview',
 ] as const;
-export type PhraseItemKind = (typeof PHRASE_ITEM_KINDS)[number];
 
 const itemSchema = z.object({
   kind: z.enum([...WORD_ITEM_KINDS, ...PHRASE_ITEM_KINDS]),
