@@ -90,7 +90,7 @@ test('Listening Lab plays at three speeds, hides its text and marks the words th
   await expect(phone.text(text)).toHaveCount(0);
   await page.getByRole('switch', { name: 'Hide text' }).click();
   await expect(phone.text(text)).toBeVisible();
-  await page.getByRole('textbox').click();
+
   await answerItem(page, shown, { typing: text.replace(/[\p{L}']+/u, 'zzz') });
   await expect(page.getByTestId('marked-difference')).toHaveText([/[\p{L}']+/u.exec(text)![0]]);
 });

@@ -106,7 +106,8 @@ export async function answerItem(page: Page, shown: Shown, manner: Manner = {}):
     const right = instruction.startsWith('Write')
       ? `Today I learned ${word?.lemma} again.`
       : (word?.lemma ?? phrase?.text ?? '');
-    await expect(answerField(page)).toBeFocused();
+    // Without a mouse, the field has to have taken the focus by itself.
+    await (manner.press ? expect(answerField(page)).toBeFocused() : answerField(page).click());
     await page.keyboard.insertText(typing ?? (wrongly ? 'zzz' : right));
     return page.keyboard.press('Enter');
   }
