@@ -39,6 +39,9 @@ const SPLIT_END: Rewrites = [
   [/O$/, 'oʊ'],
 ];
 
+// With no stress mark, Kokoro swallows the word "I".
+const AUDIBLE_I: Rewrites = [[/(?<=^| )I(?= |$)/g, 'ˌI']];
+
 const VOWEL = 'AIWYOaeiuæɑɔəɛɜɪʊʌ';
 
 const FROM_DICTIONARY: Rewrites = [
@@ -72,7 +75,9 @@ async function fromSentence({ text, readings }: Clip): Promise<string> {
   let spoken = '';
   for (const [index, piece] of pieces.entries()) {
     const isWords = index % 2 === 0 && piece !== '';
-    spoken += isWords ? rewrite((await phonemize(piece, 'en-us')).join(' '), FROM_ESPEAK, TO_KOKORO) : piece;
+    spoken += isWords
+      ? rewrite((await phonemize(piece, 'en-us')).join(' '), FROM_ESPEAK, TO_KOKORO, AUDIBLE_I)
+      : piece;
   }
   if ((spoken.match(STAND_IN.spoken) ?? []).length !== stored.length) {
     throw new Error(`Can't place the stored readings in "${text}"`);
