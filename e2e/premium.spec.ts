@@ -1,5 +1,5 @@
 import { playedClips } from './support/clipLog';
-import { PHRASES } from './support/course';
+import { PHRASES } from '../tests/support/course';
 import { button, play } from './support/player';
 import { NOW, expect, test } from './support/test';
 

@@ -1,5 +1,5 @@
 import { playedClips } from './support/clipLog';
-import { PHRASES, WORDS } from './support/course';
+import { PHRASES, WORDS } from '../tests/support/course';
 import { answerItem, button, play, readItem } from './support/player';
 import { NOW, at, expect, test } from './support/test';
 

@@ -1,5 +1,5 @@
 import { playedClips } from './support/clipLog';
-import { WORDS } from './support/course';
+import { WORDS } from '../tests/support/course';
 import { answerItem, button, play, readItem } from './support/player';
 import { NOW, at, expect, test } from './support/test';
 

@@ -4,7 +4,7 @@ import { keyWordOf } from '@/rules/items';
 import type { Phrase, Word } from '@/types/content';
 
 import { playedClips } from './clipLog';
-import { PHRASES, WORDS } from './course';
+import { PHRASES, WORDS } from '../../tests/support/course';
 
 /** What is on screen, worked out as a learner who knows the course would. */
 export interface Shown {

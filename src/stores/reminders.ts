@@ -6,7 +6,7 @@ import { now } from '@/services/clock';
 import { requestReminderPermission, scheduleReminders } from '@/services/reminders';
 
 import { saveSettings, useSettings } from './settings';
-import { useToday } from './today';
+import { finishedDay, useToday } from './today';
 
 export const useReminderPermission = create<{ denied: boolean }>(() => ({ denied: false }));
 
@@ -17,12 +17,7 @@ export async function askForReminders(): Promise<boolean> {
 }
 
 export async function syncReminders(): Promise<void> {
-  const plan = useToday.getState().today?.plan;
-  const times = reminderTimes(
-    useSettings.getState().reminderTime,
-    plan?.completedAt ? plan.date : null,
-    now(),
-  );
+  const times = reminderTimes(useSettings.getState().reminderTime, finishedDay(useToday.getState()), now());
   if ((await scheduleReminders(times, strings.reminder.notification)) === 'scheduled') return;
   useReminderPermission.setState({ denied: true });
   await saveSettings({ reminderTime: null });

@@ -3,7 +3,7 @@ import { create } from 'zustand';
 import { now } from '@/services/clock';
 import { eraseProgress } from '@/services/database/progress';
 import { loadToday, type Today } from '@/services/study/today';
-import type { Settings } from '@/types/progress';
+import type { Day, Settings } from '@/types/progress';
 
 import { databases } from './databases';
 import { currentLearner, saveSettings, useSettings } from './settings';
@@ -14,6 +14,10 @@ interface TodayState {
 }
 
 export const useToday = create<TodayState>(() => ({ today: null, failed: false }));
+
+export function finishedDay({ today }: TodayState): Day | null {
+  return today?.plan.completedAt ? today.plan.date : null;
+}
 
 /** Builds the day's plan if there is none yet. */
 export async function refreshToday(): Promise<void> {

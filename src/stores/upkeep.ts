@@ -5,7 +5,7 @@ import { refreshEntitlement } from './billing';
 import { checkExpiry, useEntitlement } from './entitlement';
 import { syncReminders } from './reminders';
 import { useSettings } from './settings';
-import { refreshToday, useToday } from './today';
+import { finishedDay, refreshToday, useToday } from './today';
 
 // Polling notices midnight, a new time zone and a clock that was set, all alike.
 const CLOCK_CHECK_MS = 1000;
@@ -13,10 +13,6 @@ const CLOCK_CHECK_MS = 1000;
 /** For work that the next return to the app repeats anyway. */
 function attempt(work: () => Promise<void>): void {
   work().catch(() => undefined);
-}
-
-function finishedDay({ today }: ReturnType<typeof useToday.getState>): string | undefined {
-  return today?.plan.completedAt ? today.plan.date : undefined;
 }
 
 function watchClock(): () => void {

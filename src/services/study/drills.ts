@@ -12,7 +12,7 @@ import {
 } from '@/rules/drills';
 import { wordItem } from '@/rules/items';
 import { isLocked } from '@/rules/premium';
-import { seededShuffle } from '@/rules/random';
+import { seededShuffle, type Shuffle } from '@/rules/random';
 import { newStep } from '@/rules/steps';
 import { LEVELS, type Word } from '@/types/content';
 import type { Item } from '@/types/plan';
@@ -34,12 +34,11 @@ async function weakSpotItems(
   content: Sql,
   cards: readonly Card[],
   premium: boolean,
-  seed: number,
+  shuffle: Shuffle,
 ): Promise<Item[]> {
   const ids = idsOf(weakestFirst(cards)).slice(0, DRILL_LENGTH.weakSpot);
   const words = byId(await course.readWords(content, ids));
   const phrases = byId(await course.readPhrases(content, ids, premium));
-  const shuffle = seededShuffle(seed);
   return ids.flatMap((id, index) => weakSpotItem(words.get(id), phrases.get(id), index, shuffle) ?? []);
 }
 
@@ -84,7 +83,7 @@ async function drillItems(databases: Databases, drill: Drill, learner: Learner, 
         ...(await taughtCards(databases, 'word', now)),
         ...(await taughtCards(databases, 'phrase', now)),
       ];
-      return weakSpotItems(content, cards, learner.premium, now.getTime());
+      return weakSpotItems(content, cards, learner.premium, shuffle);
     }
     case 'phraseQuiz':
     case 'phraseDictation': {
