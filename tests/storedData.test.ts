@@ -8,6 +8,7 @@ import { eraseProgress } from '@/services/database/progress';
 import { ENTITLEMENT, SETTINGS, readOnly, saveOnly } from '@/services/database/tables';
 import { loadNextDue } from '@/services/study/drills';
 import { loadStats } from '@/services/study/stats';
+import { loadWordList } from '@/services/study/wordList';
 
 import { CONTENT_FILE, openNodeDatabases, toSql } from '../scripts/simulation/nodeDatabases';
 import { idsIn, install, itemsIn, type App } from './support/app';
@@ -62,6 +63,23 @@ describe('a damaged record', () => {
     await app.playPlan(TOMORROW);
     expect((await app.card(B1[0]!)).intervalDays).toBe(1);
     expect(app.rows('damaged_records')).toEqual([{ source: 'cards', record: JSON.stringify(damaged) }]);
+  });
+
+  it.each([
+    "ease = 'high'",
+    "status = 'gone'",
+    "recentResults = x'00ff'",
+    'lapses = NULL',
+    "lastMetAt = 'noon'",
+    'dueAt = NULL',
+    "dueAt = 'soon'",
+  ])('of a card that is not due yet (%s) is taught again by the day that it falls due', async (damage) => {
+    const app = await afterOneDay();
+    await app.playPlan(TOMORROW);
+    app.databases.raw.exec(`UPDATE cards SET ${damage} WHERE itemId = '${B1[0]}'`);
+    expect((await loadWordList(app.databases, 'B1', TOMORROW))[1]).toMatchObject({ status: 'learning' });
+    expect((await app.home(at('2027-03-17'))).plan.wordIds).toEqual([B1[0], ...B1.slice(10, 14)]);
+    expect(app.rows('damaged_records')).toMatchObject([{ source: 'cards' }]);
   });
 
   it.each(["'[{'", "'[]'", 'NULL'])(

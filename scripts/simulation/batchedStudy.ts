@@ -1,11 +1,12 @@
 import { effectsOf, type Effects } from '@/rules/effects';
 import { nextPlace } from '@/rules/steps';
+import { saveCard } from '@/services/database/cards';
 import type { Sql } from '@/services/database/connection';
 import type { Databases } from '@/services/database/databases';
-import { addAttempt, addPlan, addStudyTime, saveCard } from '@/services/database/progress';
+import { addAttempt, addPlan, addStudyTime } from '@/services/database/progress';
 import { newSession } from '@/services/study/material';
 import { keepPlace } from '@/services/study/planSession';
-import { makePlan } from '@/services/study/planner';
+import { makePlan, type CardSource } from '@/services/study/planner';
 import type { Card, ItemType } from '@/types/progress';
 
 import { appStudy, type Study } from './learner';
@@ -21,8 +22,15 @@ export function batchedStudy(databases: Databases): Study {
   const unsavedAnswers: Effects[] = [];
 
   // In the database's order, which settles ties between cards.
-  const cardsOf = async (itemType: ItemType): Promise<Card[]> =>
+  const cardsOf = (itemType: ItemType): Card[] =>
     [...cards[itemType].values()].sort((a, b) => (a.itemId < b.itemId ? -1 : 1));
+  const source: CardSource = {
+    words: async () => {
+      const all = cardsOf('word');
+      return { all, possiblyDue: all };
+    },
+    phrases: async () => cardsOf('phrase'),
+  };
 
   async function save(sql: Sql, last: Effects): Promise<void> {
     const minutes = unsavedAnswers.reduce((sum, { studyTime }) => sum + studyTime.minutes, 0);
@@ -36,7 +44,7 @@ export function batchedStudy(databases: Databases): Study {
   return {
     ...appStudy(databases),
     async openPlan(learner, now) {
-      const plan = await makePlan(content, cardsOf, learner, now);
+      const plan = await makePlan(content, source, learner, now);
       await progress((sql) => addPlan(sql, plan));
       return newSession(
         content,

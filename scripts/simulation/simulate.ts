@@ -1,7 +1,7 @@
 import { dueCards } from '@/rules/cards';
 import { addDays, timeOn } from '@/rules/days';
 import { allItems } from '@/rules/steps';
-import { readCards } from '@/services/database/progress';
+import { readCards } from '@/services/database/cards';
 import { DAILY_COUNTS, type Day } from '@/types/progress';
 
 import { appStudy, createLearner, seededRandom } from './learner';

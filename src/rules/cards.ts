@@ -1,4 +1,4 @@
-import type { Card, Day, Grade, ItemType, Streak } from '@/types/progress';
+import type { Card, CardOutline, Day, Grade, ItemType, Streak } from '@/types/progress';
 
 import { DAY_MS, addDays, dayOf, startOfNextDay } from './days';
 import { STARTING_EASE, gradeCard } from './schedule';
@@ -24,7 +24,7 @@ export function newCard(itemId: string, itemType: ItemType, now: Date): Card {
   };
 }
 
-export function isStudied(card: Card | undefined): card is Card {
+export function isStudied(card: CardOutline | undefined): boolean {
   return card !== undefined && card.status !== 'new';
 }
 
@@ -42,7 +42,7 @@ export function dueCards(cards: readonly Card[], now: Date): Card[] {
   return cards.filter(dueFilter(now)).sort((a, b) => urgency(b) - urgency(a));
 }
 
-export function nextDueAt(cards: readonly Card[]): Date | null {
+export function nextDueAt(cards: readonly CardOutline[]): Date | null {
   // After a flight west, dueAt can fall on the day of the grade, when the card can't come up again.
   const times = cards
     .filter(isStudied)
@@ -96,28 +96,30 @@ export function wasGradedOn(card: Card | undefined, day: Day): boolean {
   return (card?.gradedOn ?? '') >= day;
 }
 
-function isShaky({ recentResults }: Card): boolean {
+function isShaky({ recentResults }: CardOutline): boolean {
   const right = recentResults.replaceAll('0', '').length;
   return right < recentResults.length * WEAK_BELOW_ACCURACY;
 }
 
-export function isWeak(card: Card): boolean {
+export function isWeak(card: CardOutline): boolean {
   return card.lapses > 0 || isShaky(card);
 }
 
 /** Cards that go wrong now come before those that only went wrong in the past. */
-export function weakestFirst(cards: readonly Card[]): Card[] {
+export function weakestFirst(cards: readonly CardOutline[]): CardOutline[] {
   return cards.filter(isWeak).sort((a, b) => Number(isShaky(b)) - Number(isShaky(a)) || b.lapses - a.lapses);
 }
 
-export function longestUnmetFirst(cards: readonly Card[]): Card[] {
-  return [...cards].sort((a, b) => a.lastMetAt.getTime() - b.lastMetAt.getTime());
+export function longestUnmetFirst(cards: readonly CardOutline[]): CardOutline[] {
+  return [...cards].sort(
+    (a, b) => a.lastMetAt.getTime() - b.lastMetAt.getTime() || (a.itemId < b.itemId ? -1 : 1),
+  );
 }
 
-export function idsOf(cards: readonly Card[]): string[] {
+export function idsOf(cards: readonly CardOutline[]): string[] {
   return cards.map((card) => card.itemId);
 }
 
-export function byItemId(cards: readonly Card[]): Map<string, Card> {
+export function byItemId<Kept extends CardOutline>(cards: readonly Kept[]): Map<string, Kept> {
   return new Map(cards.map((card) => [card.itemId, card]));
 }

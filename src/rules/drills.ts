@@ -1,6 +1,6 @@
 import type { Phrase, Word } from '@/types/content';
 import type { Item, WordItemKind } from '@/types/plan';
-import type { Card } from '@/types/progress';
+import type { Card, CardOutline } from '@/types/progress';
 
 import { byItemId, idsOf, longestUnmetFirst } from './cards';
 import { phraseOrderItem, phraseQuizItem, wordItem } from './items';
@@ -25,7 +25,7 @@ export const MATCHING_CANDIDATES = 24;
 
 /** Words already met, the longest unpracticed first, topped up with the words that are next in line. */
 export function drillWordIds(
-  cards: readonly Card[],
+  cards: readonly CardOutline[],
   upcomingIds: readonly string[],
   count: number,
 ): string[] {

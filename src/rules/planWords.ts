@@ -1,4 +1,4 @@
-import type { Card } from '@/types/progress';
+import type { CardOutline, Collection } from '@/types/progress';
 
 import { byItemId, dueCards, idsOf, isStudied, isWeak, longestUnmetFirst } from './cards';
 
@@ -18,33 +18,35 @@ export interface PlanWords {
 
 export function nextNewWords(
   levelWordIds: readonly string[],
-  cards: readonly Card[],
+  cards: readonly CardOutline[],
   count: number,
 ): string[] {
   const cardOf = byItemId(cards);
   return levelWordIds.filter((id) => !isStudied(cardOf.get(id))).slice(0, count);
 }
 
-function weakWords(cards: readonly Card[], taken: ReadonlySet<string>, count: number): string[] {
-  const free = longestUnmetFirst(cards.filter((card) => isStudied(card) && !taken.has(card.itemId)));
-  return idsOf([...free.filter(isWeak), ...free.filter((card) => !isWeak(card))]).slice(0, count);
+function weakWords(cards: readonly CardOutline[], taken: ReadonlySet<string>, count: number): string[] {
+  const free = cards.filter((card) => isStudied(card) && !taken.has(card.itemId));
+  const weak = longestUnmetFirst(free.filter(isWeak));
+  const others = weak.length < count ? longestUnmetFirst(free.filter((card) => !isWeak(card))) : [];
+  return idsOf([...weak, ...others].slice(0, count));
 }
 
 export function choosePlanWords(
   levelWordIds: readonly string[],
-  cards: readonly Card[],
+  { all, possiblyDue }: Collection,
   dailyCount: number,
   now: Date,
   refreshersPerNewWord: number = REFRESHERS_PER_NEW_WORD,
 ): PlanWords {
-  const fresh = nextNewWords(levelWordIds, cards, dailyCount);
+  const fresh = nextNewWords(levelWordIds, all, dailyCount);
   const levelComplete = fresh.length === 0;
-  const due = idsOf(dueCards(cards, now));
+  const due = idsOf(dueCards(possiblyDue, now));
   const review = due.splice(0, REVIEW_LIMIT);
   const extraDue = due.splice(0, levelComplete ? dailyCount : 0);
   const refreshers = due.splice(0, refreshersPerNewWord * dailyCount);
   if (!levelComplete) return { levelComplete, focus: fresh, extraReview: [], review, refreshers };
-  const focus = weakWords(cards, new Set([...review, ...extraDue, ...refreshers]), dailyCount);
+  const focus = weakWords(all, new Set([...review, ...extraDue, ...refreshers]), dailyCount);
   return {
     levelComplete,
     focus,

@@ -47,6 +47,19 @@ export const cardSchema = z.object({
 });
 export type Card = z.infer<typeof cardSchema>;
 
+/** Enough of a card to list it, count it and rank it for practice. */
+export type CardOutline = Pick<
+  Card,
+  'itemId' | 'status' | 'dueAt' | 'lapses' | 'lastMetAt' | 'recentResults'
+> &
+  Partial<Card>;
+
+/** The learner's cards of one type. Only the few that may be due today are whole. */
+export interface Collection {
+  all: CardOutline[];
+  possiblyDue: Card[];
+}
+
 export const EXERCISE_TYPES = [
   'flashcard',
   'imageToWord',

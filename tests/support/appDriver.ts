@@ -2,7 +2,7 @@ import type Sqlite from 'better-sqlite3';
 
 import { itemAt, nextPlace } from '@/rules/steps';
 import type { Databases } from '@/services/database/databases';
-import { saveCard } from '@/services/database/progress';
+import { saveCard } from '@/services/database/cards';
 import { CARDS, STREAK, readOnly, readRecords, saveOnly } from '@/services/database/tables';
 import { openDrillSession } from '@/services/study/drills';
 import { openPlanSession } from '@/services/study/planSession';

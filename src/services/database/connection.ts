@@ -12,6 +12,15 @@ export interface Sql {
 /** Matches a column against a list that is bound as one JSON value. */
 export const IN_LIST = 'IN (SELECT value FROM json_each(?))';
 
+/** Gathers a query's one JSON column into one value, which crosses to JavaScript far faster than many rows. */
+export async function selectJson(sql: Sql, query: string, values: readonly SqlValue[]): Promise<unknown[]> {
+  const [row] = await sql.all<{ list: string | null }>(
+    `WITH found (record) AS (${query}) SELECT group_concat(record) AS list FROM found`,
+    values,
+  );
+  return JSON.parse(`[${row?.list ?? ''}]`) as unknown[];
+}
+
 export type Transact = <Result>(work: (sql: Sql) => Promise<Result>) => Promise<Result>;
 
 async function begin(sql: Sql): Promise<void> {

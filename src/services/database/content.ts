@@ -4,24 +4,19 @@ import { isLocked } from '@/rules/premium';
 import { MAX_TYPED_LENGTH, plainText, wordsOf } from '@/rules/text';
 import { categorySchema, phraseSchema, wordListingSchema, wordSchema } from '@/types/content';
 import type { Category, Level, Phrase, Word, WordListing } from '@/types/content';
-import type { Card } from '@/types/progress';
+import type { CardOutline } from '@/types/progress';
 
-import { IN_LIST, type Sql, type SqlValue } from './connection';
+import { IN_LIST, selectJson, type Sql, type SqlValue } from './connection';
 
 export const MOST_SEARCH_RESULTS = 50;
 
-/** Gathers a query's JSON column into one value, which crosses to JavaScript far faster than many rows. */
 async function select<Value>(
   content: Sql,
   schema: z.ZodMiniType<Value>,
   query: string,
   values: readonly SqlValue[] = [],
 ): Promise<Value[]> {
-  const [row] = await content.all<{ list: string | null }>(
-    `WITH found (record) AS (${query}) SELECT group_concat(record) AS list FROM found`,
-    values,
-  );
-  return z.array(schema).parse(JSON.parse(`[${row?.list ?? ''}]`));
+  return z.array(schema).parse(await selectJson(content, query, values));
 }
 
 export function readCategories(content: Sql): Promise<Category[]> {
@@ -54,7 +49,10 @@ export function readWordsSpelled(content: Sql, text: string): Promise<Word[]> {
 }
 
 /** Progress for an id that the course lacks is kept, and ignored by way of this filter. */
-export async function keepTaught(content: Sql, cards: readonly Card[]): Promise<Card[]> {
+export async function keepTaught<Kept extends CardOutline>(
+  content: Sql,
+  cards: readonly Kept[],
+): Promise<Kept[]> {
   const query = `SELECT json_quote(value) FROM json_each(?)
     WHERE value NOT IN (SELECT id FROM words) AND value NOT IN (SELECT id FROM phrases)`;
   const missing = new Set(

@@ -1,12 +1,10 @@
-import { futureGradeRepair } from '@/rules/cards';
-import { addDays, dayOf, startOfNextDay } from '@/rules/days';
 import { allItems, isAnswered } from '@/rules/steps';
 import { NO_STREAK, completeDay } from '@/rules/streak';
 import type { DailyPlan } from '@/types/plan';
-import type { Attempt, Card, Day, ItemType, SessionLog, Streak } from '@/types/progress';
+import type { Attempt, Day, SessionLog, Streak } from '@/types/progress';
 
-import { IN_LIST, type Sql, type SqlValue } from './connection';
-import { CARDS, PLANS, STREAK, readOnly, readRecords, writeRecord } from './tables';
+import { IN_LIST, type Sql } from './connection';
+import { PLANS, STREAK, readOnly, readRecords, writeRecord } from './tables';
 
 const STUDY_TABLES = ['cards', 'attempts', 'attempt_totals', 'session_logs', 'streak', 'plans'];
 
@@ -21,36 +19,6 @@ export async function readFinishedDays(sql: Sql, since: Day = ''): Promise<Day[]
 /** Without a readable record, the finished plans still tell the streak. */
 export async function readStreak(sql: Sql): Promise<Streak> {
   return (await readOnly(sql, STREAK)) ?? (await readFinishedDays(sql)).reduce(completeDay, NO_STREAK);
-}
-
-async function readCardsWhere(
-  sql: Sql,
-  now: Date,
-  where: string,
-  values: readonly SqlValue[],
-): Promise<Card[]> {
-  const cards = await readRecords(sql, CARDS, where, values);
-  const tomorrow = addDays(dayOf(now), 1);
-  if (!cards.some((card) => (card.gradedOn ?? '') > tomorrow)) return cards;
-  return cards.map(futureGradeRepair(await readStreak(sql), now));
-}
-
-/** Every card of a type, or those with the given ids. */
-export function readCards(sql: Sql, itemType: ItemType, now: Date, ids?: readonly string[]): Promise<Card[]> {
-  return ids
-    ? readCardsWhere(sql, now, `itemType = ? AND itemId ${IN_LIST}`, [itemType, JSON.stringify(ids)])
-    : readCardsWhere(sql, now, 'itemType = ?', [itemType]);
-}
-
-/** Few enough to read on every visit to Home. `dueCards` has the last word on which are due. */
-export function readPossiblyDueCards(sql: Sql, itemType: ItemType, now: Date): Promise<Card[]> {
-  const today = dayOf(now);
-  const values = [itemType, startOfNextDay(today).getTime(), today];
-  return readCardsWhere(sql, now, 'itemType = ? AND (dueAt < ? OR gradedOn > ?)', values);
-}
-
-export function saveCard(sql: Sql, card: Card): Promise<void> {
-  return writeRecord(sql, 'REPLACE', CARDS.name, card);
 }
 
 export async function readPlan(sql: Sql, date: Day): Promise<DailyPlan | null> {

@@ -16,23 +16,29 @@ import { seededShuffle, type Shuffle } from '@/rules/random';
 import { newStep } from '@/rules/steps';
 import { LEVELS, type Word } from '@/types/content';
 import type { Item } from '@/types/plan';
-import type { Card, ItemType } from '@/types/progress';
+import type { CardOutline, ItemType } from '@/types/progress';
 import type { Drill, Session } from '@/types/session';
 
+import { readCards, readCollection, readPossiblyDueCards } from '../database/cards';
 import type { Sql } from '../database/connection';
 import * as course from '../database/content';
 import type { Databases } from '../database/databases';
-import { readCards, readPlan } from '../database/progress';
+import { readPlan } from '../database/progress';
 import { byId, newSession } from './material';
 import type { Learner } from './planner';
 
-async function taughtCards({ content, progress }: Databases, itemType: ItemType, now: Date): Promise<Card[]> {
-  return course.keepTaught(content, await progress((sql) => readCards(sql, itemType, now)));
+async function taughtCards(
+  { content, progress }: Databases,
+  itemType: ItemType,
+  now: Date,
+): Promise<CardOutline[]> {
+  const { all } = await progress((sql) => readCollection(sql, itemType, now));
+  return course.keepTaught(content, all);
 }
 
 async function weakSpotItems(
   content: Sql,
-  cards: readonly Card[],
+  cards: readonly CardOutline[],
   premium: boolean,
   shuffle: Shuffle,
 ): Promise<Item[]> {
@@ -73,10 +79,9 @@ async function drillItems(databases: Databases, drill: Drill, learner: Learner, 
     case 'sentenceReview': {
       const [itemType, kind] =
         drill.kind === 'recall' ? (['word', 'review'] as const) : (['phrase', 'phraseReview'] as const);
-      return idsOf(dueCards(await taughtCards(databases, itemType, now), now)).map((itemId) => ({
-        kind,
-        itemId,
-      }));
+      const cards = await databases.progress((sql) => readPossiblyDueCards(sql, itemType, now));
+      const due = await course.keepTaught(content, dueCards(cards, now));
+      return due.map(({ itemId }) => ({ kind, itemId }));
     }
     case 'weakSpot': {
       const cards = [

@@ -5,9 +5,10 @@ import type { Step } from '@/types/plan';
 import type { Day } from '@/types/progress';
 import type { Session } from '@/types/session';
 
+import { readCards } from '../database/cards';
 import type { Sql } from '../database/connection';
 import type { Databases } from '../database/databases';
-import { readCards, readStreak, savePlanProgress } from '../database/progress';
+import { readStreak, savePlanProgress } from '../database/progress';
 import { STREAK, saveOnly } from '../database/tables';
 import { hasContent, newSession } from './material';
 import { planFor, type Learner } from './planner';

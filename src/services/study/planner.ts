@@ -3,11 +3,12 @@ import { buildPlan } from '@/rules/plan';
 import { choosePlanPhrases } from '@/rules/planPhrases';
 import { choosePlanWords } from '@/rules/planWords';
 import type { DailyPlan } from '@/types/plan';
-import type { Card, ItemType, Settings } from '@/types/progress';
+import type { Card, Collection, Settings } from '@/types/progress';
 
 import type { Sql } from '../database/connection';
+import { readCards, readCollection } from '../database/cards';
 import { keepTaught, readLevelWordIds, readLinkedPhrases, readWords } from '../database/content';
-import { addPlan, readCards, readPlan } from '../database/progress';
+import { addPlan, readPlan } from '../database/progress';
 import { byId } from './material';
 
 export interface Learner extends Pick<Settings, 'level' | 'dailyCount'> {
@@ -16,30 +17,31 @@ export interface Learner extends Pick<Settings, 'level' | 'dailyCount'> {
   refreshersPerNewWord?: number;
 }
 
-/** Gives the cards of a type. It may keep to those with the given ids. */
-type CardSource = (itemType: ItemType, ids?: readonly string[]) => Promise<Card[]>;
+export interface CardSource {
+  words(): Promise<Collection>;
+  /** It may keep to those with the given ids. */
+  phrases(ids: readonly string[]): Promise<Card[]>;
+}
 
 export async function makePlan(
   content: Sql,
-  cardsOf: CardSource,
+  cards: CardSource,
   learner: Learner,
   now: Date,
 ): Promise<DailyPlan> {
   const { level, dailyCount, premium, refreshersPerNewWord } = learner;
-  const cards = await keepTaught(content, await cardsOf('word'));
-  const chosen = choosePlanWords(
-    await readLevelWordIds(content, level),
-    cards,
-    dailyCount,
-    now,
-    refreshersPerNewWord,
-  );
-  const words = await readWords(
-    content,
-    [chosen.focus, chosen.extraReview, chosen.review, chosen.refreshers].flat(),
-  );
-  const linked = await readLinkedPhrases(content, chosen.focus, premium);
-  const phraseCards = await cardsOf('phrase', [...byId(linked).keys()]);
+  const stored = await cards.words();
+  const [levelWordIds, all, possiblyDue] = await Promise.all([
+    readLevelWordIds(content, level),
+    keepTaught(content, stored.all),
+    keepTaught(content, stored.possiblyDue),
+  ]);
+  const chosen = choosePlanWords(levelWordIds, { all, possiblyDue }, dailyCount, now, refreshersPerNewWord);
+  const [words, linked] = await Promise.all([
+    readWords(content, [chosen.focus, chosen.extraReview, chosen.review, chosen.refreshers].flat()),
+    readLinkedPhrases(content, chosen.focus, premium),
+  ]);
+  const phraseCards = await cards.phrases([...byId(linked).keys()]);
   const phrases = choosePlanPhrases(linked, phraseCards, chosen.focus, level, now);
   return buildPlan({ date: dayOf(now), level, chosen, words: byId(words), phrases });
 }
@@ -48,7 +50,11 @@ export async function makePlan(
 export async function planFor(content: Sql, sql: Sql, learner: Learner, now: Date): Promise<DailyPlan> {
   const stored = await readPlan(sql, dayOf(now));
   if (stored) return stored;
-  const plan = await makePlan(content, (itemType, ids) => readCards(sql, itemType, now, ids), learner, now);
+  const cards: CardSource = {
+    words: () => readCollection(sql, 'word', now),
+    phrases: (ids) => readCards(sql, 'phrase', now, ids),
+  };
+  const plan = await makePlan(content, cards, learner, now);
   await addPlan(sql, plan);
   return plan;
 }

@@ -2,15 +2,9 @@ import { effectsOf, type Answer } from '@/rules/effects';
 import type { Judgement } from '@/rules/judge';
 import type { Session } from '@/types/session';
 
+import { readCards, saveCard } from '../database/cards';
 import type { Transact } from '../database/connection';
-import {
-  addAttempt,
-  addStudyTime,
-  dropUnstartedPlansAfter,
-  hasAttempt,
-  readCards,
-  saveCard,
-} from '../database/progress';
+import { addAttempt, addStudyTime, dropUnstartedPlansAfter, hasAttempt } from '../database/progress';
 import { keepPlace } from './planSession';
 
 export type { Answer };

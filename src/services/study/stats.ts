@@ -2,10 +2,11 @@ import { daysUpTo, dayOf } from '@/rules/days';
 import { streakOn } from '@/rules/streak';
 import type { Day, ExerciseType } from '@/types/progress';
 
+import { readCollection } from '../database/cards';
 import { keepTaught } from '../database/content';
 import type { Databases } from '../database/databases';
 import { readAccuracy, readExerciseTotals, readMinutes, type DayMinutes } from '../database/history';
-import { readCards, readFinishedDays, readStreak } from '../database/progress';
+import { readFinishedDays, readStreak } from '../database/progress';
 
 const ACCURACY_DAYS = 30;
 const CHART_DAYS = 14;
@@ -26,7 +27,7 @@ export function loadStats({ content, progress }: Databases, now: Date): Promise<
   const historyDays = daysUpTo(today, STREAK_HISTORY_DAYS);
   return progress(async (sql) => {
     const [cards, accuracy, minutes, streak, finishedDays, exerciseTotals] = await Promise.all([
-      readCards(sql, 'word', now).then((all) => keepTaught(content, all)),
+      readCollection(sql, 'word', now).then(({ all }) => keepTaught(content, all)),
       readAccuracy(sql, daysUpTo(today, ACCURACY_DAYS)),
       readMinutes(sql, daysUpTo(today, CHART_DAYS)),
       readStreak(sql),

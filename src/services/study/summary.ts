@@ -3,10 +3,11 @@ import { nextNewWords } from '@/rules/planWords';
 import { streakOn } from '@/rules/streak';
 import type { Day } from '@/types/progress';
 
+import { readCollection } from '../database/cards';
 import { readLevelWordIds, readWords } from '../database/content';
 import type { Databases } from '../database/databases';
 import { readPlanMinutes } from '../database/history';
-import { readCards, readPlan, readStreak } from '../database/progress';
+import { readPlan, readStreak } from '../database/progress';
 import type { Learner } from './planner';
 
 export interface PlanSummary {
@@ -25,17 +26,14 @@ export function loadPlanSummary(
   now: Date,
 ): Promise<PlanSummary> {
   return progress(async (sql) => {
-    const [plan, streak, minutes, levelWordIds] = await Promise.all([
+    const [plan, streak, minutes, levelWordIds, cards] = await Promise.all([
       readPlan(sql, date),
       readStreak(sql),
       readPlanMinutes(sql, date),
       readLevelWordIds(content, learner.level),
+      readCollection(sql, 'word', now),
     ]);
-    const nextIds = nextNewWords(
-      levelWordIds,
-      await readCards(sql, 'word', now, levelWordIds),
-      learner.dailyCount,
-    );
+    const nextIds = nextNewWords(levelWordIds, cards.all, learner.dailyCount);
     return {
       wordIds: plan?.wordIds ?? [],
       wordsWereNew: Boolean(plan?.topic),

@@ -3,10 +3,11 @@ import { daysUpTo } from '@/rules/days';
 import { streakOn } from '@/rules/streak';
 import type { DailyPlan } from '@/types/plan';
 
+import { readPossiblyDueCards } from '../database/cards';
 import { keepTaught } from '../database/content';
 import type { Databases } from '../database/databases';
 import { readMinutes, type DayMinutes } from '../database/history';
-import { readPossiblyDueCards, readStreak } from '../database/progress';
+import { readStreak } from '../database/progress';
 import { planFor, type Learner } from './planner';
 
 export interface Today {

@@ -2,9 +2,9 @@ import { byItemId } from '@/rules/cards';
 import type { Level, WordListing } from '@/types/content';
 import type { CardStatus } from '@/types/progress';
 
+import { readCollection } from '../database/cards';
 import { readWordListings } from '../database/content';
 import type { Databases } from '../database/databases';
-import { readCards } from '../database/progress';
 
 export type ListedWord = WordListing & { status: CardStatus };
 
@@ -13,8 +13,10 @@ export async function loadWordList(
   level: Level,
   now: Date,
 ): Promise<ListedWord[]> {
-  const words = await readWordListings(content, level);
-  const ids = words.map(({ id }) => id);
-  const cardOf = byItemId(await progress((sql) => readCards(sql, 'word', now, ids)));
+  const [words, { all }] = await Promise.all([
+    readWordListings(content, level),
+    progress((sql) => readCollection(sql, 'word', now)),
+  ]);
+  const cardOf = byItemId(all);
   return words.map((word) => ({ ...word, status: cardOf.get(word.id)?.status ?? 'new' }));
 }
