@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import * as z from './zod';
 
 export const LEVELS = ['A1', 'A2', 'B1', 'B2', 'C1'] as const;
 export const levelSchema = z.enum(LEVELS);

@@ -1,7 +1,6 @@
-import * as z from 'zod/mini';
-
 import { levelSchema } from './content';
 import { daySchema } from './progress';
+import * as z from './zod';
 
 const WORD_ITEM_KINDS = [
   'flashcard',

@@ -1,6 +1,5 @@
-import * as z from 'zod/mini';
-
 import { levelSchema } from './content';
+import * as z from './zod';
 
 /** A local calendar day, such as 2027-03-14. Days sort as text. */
 export const daySchema = z.iso.date();

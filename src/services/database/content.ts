@@ -1,10 +1,9 @@
-import * as z from 'zod/mini';
-
 import { isLocked } from '@/rules/premium';
 import { MAX_TYPED_LENGTH, plainText, wordsOf } from '@/rules/text';
 import { categorySchema, phraseSchema, wordListingSchema, wordSchema } from '@/types/content';
 import type { Category, Level, Phrase, Word, WordListing } from '@/types/content';
 import type { CardOutline } from '@/types/progress';
+import * as z from '@/types/zod';
 
 import { IN_LIST, selectJson, type Sql, type SqlValue } from './connection';
 

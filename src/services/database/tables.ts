@@ -1,8 +1,7 @@
-import type * as z from 'zod/mini';
-
 import { dailyPlanSchema, type DailyPlan } from '@/types/plan';
 import { cardSchema, entitlementSchema, settingsSchema, streakSchema } from '@/types/progress';
 import type { Card, Entitlement, Settings, Streak } from '@/types/progress';
+import type * as z from '@/types/zod';
 
 import type { Row, Sql, SqlValue } from './connection';
 
