@@ -1,5 +1,8 @@
-import { addCompileHints } from './compileHints';
-import { runTool, type RunOptions } from './run';
+import { cpSync } from 'node:fs';
+import path from 'node:path';
+
+import { compileScriptsEagerly } from './eagerScripts';
+import { ROOT, runTool, type RunOptions } from './run';
 
 const SETTINGS = {
   EXPO_NO_TELEMETRY: '1',
@@ -10,8 +13,8 @@ const SETTINGS = {
   EXPO_UNSTABLE_HEADLESS: process.env.EXPO_UNSTABLE_HEADLESS ?? (process.stdout.isTTY ? '0' : '1'),
 };
 
-// An export lists every asset, and some 9,000 of ours are clips, in 128 modules.
-const CLIP_LISTING = /\.mp3\b.*\(\d.*B\)|[\\/]\d{3}-[0-9a-f]{32}\.js/;
+// A phone export lists every asset, and 9,000 of ours are clips.
+const CLIP_LISTING = /\.mp3\b.*\(\d.*B\)/;
 
 export function runExpo(args: readonly string[], options: RunOptions = {}): Promise<void> {
   return runTool('expo', args, { ...options, env: { ...SETTINGS, ...options.env } });
@@ -23,5 +26,9 @@ export function exportApp(directory: string, args: readonly string[]): Promise<v
 
 export async function exportWeb(directory: string, args: readonly string[] = []): Promise<void> {
   await exportApp(directory, ['--platform', 'web', ...args]);
-  addCompileHints(directory);
+  cpSync(path.join(ROOT, 'assets/audio'), path.resolve(ROOT, directory, 'assets/assets/audio'), {
+    recursive: true,
+  });
+  // A source map fits only the script as Metro wrote it.
+  if (!args.includes('--source-maps')) compileScriptsEagerly(directory);
 }

@@ -1,6 +1,6 @@
-import { beforeEach, expect, it, vi } from 'vitest';
+import { afterEach, beforeEach, expect, it, vi } from 'vitest';
 
-import { autoplay, isQuiet, play, useSound, watchDevice } from './sound';
+import { autoplay, isQuiet, play, stopSound, useSound, watchDevice } from './sound';
 
 const device = vi.hoisted(() => ({ played: [] as string[], setMuted: (_muted: boolean) => {} }));
 
@@ -24,11 +24,15 @@ beforeEach(async () => {
   useSound.setState({ deviceMuted: true });
   watchDevice();
   await vi.waitUntil(() => !useSound.getState().deviceMuted);
+  vi.useFakeTimers();
 });
+
+afterEach(() => void vi.useRealTimers());
 
 it('plays nothing by itself on a muted device, but still plays a tap', async () => {
   device.setMuted(true);
   autoplay('shown.mp3');
+  vi.runAllTimers();
   await play('tapped.mp3');
   expect(isQuiet(useSound.getState())).toBe(true);
   expect(device.played).toEqual(['tapped.mp3']);
@@ -38,5 +42,20 @@ it('plays by itself again once the device has sound', () => {
   device.setMuted(true);
   device.setMuted(false);
   autoplay('shown.mp3');
+  vi.runAllTimers();
   expect(device.played).toEqual(['shown.mp3']);
+});
+
+it('lets a tap win over a clip that was about to play by itself', async () => {
+  autoplay('shown.mp3');
+  await play('tapped.mp3');
+  vi.runAllTimers();
+  expect(device.played).toEqual(['tapped.mp3']);
+});
+
+it('plays nothing for an item that was left at once', () => {
+  autoplay('shown.mp3');
+  stopSound();
+  vi.runAllTimers();
+  expect(device.played).toEqual([]);
 });

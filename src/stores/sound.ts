@@ -1,7 +1,7 @@
 import { create } from 'zustand';
 
 import { watchMuted } from '@/services/audio/device';
-import { findClip, playClip, prepareAudio, type Playback } from '@/services/audio/player';
+import { playClip, prepareAudio, type Playback } from '@/services/audio/player';
 
 interface SoundState {
   playing: string | null;
@@ -21,7 +21,11 @@ export const useSound = create<SoundState>(() => ({
   labRate: 1,
 }));
 
+// Making a player takes a while, and the item should be drawn first.
+const AUTOPLAY_DELAY_MS = 60;
+
 let current: Playback | undefined;
+let upcoming: ReturnType<typeof setTimeout> | undefined;
 
 export function isQuiet(state: SoundState): boolean {
   return state.deviceMuted || state.turnedOff;
@@ -33,6 +37,7 @@ export function useUnavailable(asset: string): boolean {
 }
 
 export function stopSound(): void {
+  clearTimeout(upcoming);
   current?.stop();
   current = undefined;
   useSound.setState({ playing: null, failed: null });
@@ -40,6 +45,7 @@ export function stopSound(): void {
 
 /** A tap always tries to play, even while muted. */
 export async function play(asset: string, rate: number = 1): Promise<void> {
+  clearTimeout(upcoming);
   current?.stop();
   const playback = playClip(asset, rate);
   current = playback;
@@ -49,12 +55,8 @@ export async function play(asset: string, rate: number = 1): Promise<void> {
 }
 
 export function autoplay(asset: string, rate: number = 1): void {
-  if (!isQuiet(useSound.getState())) void play(asset, rate);
-}
-
-/** Looks a clip up while the finger is still down. A failure shows when it is played. */
-export function expectClip(asset: string): void {
-  findClip(asset).catch(() => undefined);
+  clearTimeout(upcoming);
+  upcoming = setTimeout(() => isQuiet(useSound.getState()) || void play(asset, rate), AUTOPLAY_DELAY_MS);
 }
 
 export function setSoundOff(turnedOff: boolean): void {

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import { strings } from '@/constants/strings';
 import { color, radius } from '@/constants/theme';
-import { expectClip, isQuiet, play, stopSound, useSound, watchDevice } from '@/stores/sound';
+import { isQuiet, play, stopSound, useSound, watchDevice } from '@/stores/sound';
 
 import { Icon } from './Icon';
 import { layout } from './layout';
@@ -25,7 +25,7 @@ export const Speaker = memo(function Speaker({ asset, text, rate, large }: Props
   return (
     <Tappable
       aria-label={text ? strings.audio.play(text) : strings.audio.playHidden}
-      onPressIn={() => expectClip(asset)}
+
       onPress={() => void play(asset, rate)}
       style={[layout.center, styles.speaker, large && styles.large, filled && styles.filled]}
     >

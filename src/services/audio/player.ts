@@ -1,8 +1,8 @@
-import { createAudioPlayer, setAudioModeAsync, type AudioPlayer, type AudioSource } from 'expo-audio';
+import { createAudioPlayer, setAudioModeAsync, type AudioPlayer } from 'expo-audio';
 import { Platform } from 'react-native';
 
-import { clipFolders } from '../../../assets/generated/clips';
 import { onForegroundChange } from '../clock';
+import { findClip } from './clips';
 import { prepareDevice } from './device';
 
 const START_LIMIT_MS = 3000;
@@ -30,13 +30,6 @@ export function prepareAudio(): Promise<void> {
     prepared = undefined;
     throw error;
   });
-}
-
-export async function findClip(asset: string): Promise<AudioSource> {
-  const [folder = '', file] = asset.split('/');
-  const clips = await clipFolders[folder]?.();
-  if (!clips) throw new Error(`There is no clip ${asset}`);
-  return clips.default(`./${file}`) as AudioSource;
 }
 
 export function playClip(asset: string, rate: number): Playback {
