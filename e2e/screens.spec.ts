@@ -27,6 +27,25 @@ test('Words lists the level with statuses, and finds a word by an inflected form
   }
 });
 
+test('a new search goes back to the top of the list, and leaves no row of the last one', async ({
+  page,
+  phone,
+}) => {
+  const rows = page.getByTestId('word-row');
+  await phone.openWith();
+  await phone.tab('Words');
+  await rows.first().hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 600);
+    await expect(rows.first()).not.toBeInViewport({ timeout: 200 });
+  }).toPass();
+  await page.getByRole('textbox', { name: 'Search words' }).fill('con');
+  await expect(rows.first()).toHaveText(/^con/);
+  await expect(rows.first()).toBeInViewport();
+  await expect.poll(() => rows.count()).toBeGreaterThan(10);
+  await expect(rows.filter({ hasNotText: /con/i })).toHaveCount(0);
+});
+
 test('"Practice this word" meets it in every way, and the list shows the change', async ({ page, phone }) => {
   await phone.openWith();
   await phone.tab('Words');

@@ -18,7 +18,7 @@ export function timeOn(day: Day, hour: number, minute: number = 0): Date {
 
 export function addDays(day: Day, days: number): Day {
   // Noon exists on every day, which midnight does not where DST skips it.
-  return dayOf(dayjs(timeOn(day, 12)).add(days, 'day').toDate());
+  return dayOf(dayjs(`${day}T12:00`).add(days, 'day').toDate());
 }
 
 export function startOfNextDay(day: Day): Date {

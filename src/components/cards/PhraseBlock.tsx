@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { View, type ViewProps } from 'react-native';
 
 import { color, type FontSize } from '@/constants/theme';
 import type { Phrase } from '@/types/content';
@@ -10,7 +10,7 @@ import { layout } from '../common/layout';
 import { MarkedText } from '../common/MarkedText';
 import { Speaker } from '../common/Speaker';
 
-interface Props {
+interface Props extends Pick<ViewProps, 'style' | 'testID'> {
   phrase: Phrase;
   size?: FontSize;
   segments?: readonly Segment[];
@@ -22,9 +22,11 @@ export function PhraseBlock({
   size = 18,
   segments = [{ text: phrase.text, marked: false }],
   mark,
+  style,
+  testID,
 }: Props): ReactElement {
   return (
-    <View style={layout.spread}>
+    <View testID={testID} style={[layout.spread, style]}>
       <View style={[layout.fill, layout.tightStack]}>
         <MarkedText size={size} weight="semibold" segments={segments} mark={mark} />
         {phrase.translationNote && <Caption color={color.textOnTint}>{phrase.translationNote}</Caption>}

@@ -1,10 +1,11 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { color, radius, space, tone, type Tone } from '@/constants/theme';
 
 import { Icon, type IconName } from './Icon';
 import { Label } from './Label';
+import { sharedStyle } from './sharedStyle';
 import { Tappable, type TappableProps } from './Tappable';
 
 const LOOKS = {
@@ -15,6 +16,11 @@ const LOOKS = {
   danger: { text: color.card, border: tone.wrong.text, tint: tone.wrong.text },
   ...tone,
 } satisfies Record<string, Tone>;
+
+const surface = sharedStyle((backgroundColor: string, borderColor: string) => ({
+  backgroundColor,
+  borderColor,
+}));
 
 export type ButtonLook = keyof typeof LOOKS;
 
@@ -29,10 +35,7 @@ export function Button({ label, look = 'primary', icon, compact, style, ...rest 
   const { text, border, tint } = rest.disabled && look !== 'plain' ? tone.quiet : LOOKS[look];
   const small = compact || look === 'plain';
   return (
-    <Tappable
-      {...rest}
-      style={[styles.button, !small && styles.large, { backgroundColor: tint, borderColor: border }, style]}
-    >
+    <Tappable {...rest} style={[styles.button, !small && styles.large, surface(tint, border), style]}>
       {icon && <Icon name={icon} size={20} color={text} />}
       <Label size={small ? 16 : 18} weight="bold" color={text} centered>
         {label}
@@ -41,7 +44,7 @@ export function Button({ label, look = 'primary', icon, compact, style, ...rest 
   );
 }
 
-export function IconButton({
+export const IconButton = memo(function IconButton({
   icon,
   style,
   ...rest
@@ -51,7 +54,7 @@ export function IconButton({
       <Icon name={icon} color={color.text} />
     </Tappable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   button: {

@@ -1,7 +1,9 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, Text, type TextProps, type TextStyle } from 'react-native';
+import { Text, type TextProps, type TextStyle } from 'react-native';
 
 import { color as palette, font, type FontSize, type FontWeight } from '@/constants/theme';
+
+import { sharedStyle } from './sharedStyle';
 
 export interface LabelProps extends TextProps {
   size?: FontSize;
@@ -10,26 +12,16 @@ export interface LabelProps extends TextProps {
   centered?: boolean;
 }
 
-const registered = new Map<string, TextStyle>();
-
-/** A registered style is resolved once, where an inline one is resolved on every render. */
-function textStyle(size: FontSize, weight: FontWeight, color: string, centered: boolean): TextStyle {
-  const key = [size, weight, color, centered].join();
-  const style =
-    registered.get(key) ??
-    StyleSheet.create({
-      text: {
-        fontSize: size,
-        lineHeight: Math.round(size * (size > 22 ? 1.25 : 1.4)),
-        fontFamily: font[weight],
-        color,
-        flexShrink: 1,
-        ...(centered && { textAlign: 'center' }),
-      },
-    }).text;
-  registered.set(key, style);
-  return style;
-}
+const textStyle = sharedStyle(
+  (size: FontSize, weight: FontWeight, color: string, centered: boolean): TextStyle => ({
+    fontSize: size,
+    lineHeight: Math.round(size * (size > 22 ? 1.25 : 1.4)),
+    fontFamily: font[weight],
+    color,
+    flexShrink: 1,
+    ...(centered && { textAlign: 'center' }),
+  }),
+);
 
 export function Label({
   size = 16,

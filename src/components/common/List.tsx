@@ -1,4 +1,4 @@
-import { useDeferredValue, useEffect, useRef, type ReactElement } from 'react';
+import { memo, useDeferredValue, useEffect, useRef, type ReactElement } from 'react';
 import { FlatList, Platform, StyleSheet, View, type FlatListProps } from 'react-native';
 
 import { space } from '@/constants/theme';
@@ -14,21 +14,30 @@ interface Props<Entry> extends FlatListProps<Entry> {
   restartOn?: string;
 }
 
-function Separator(): ReactElement {
-  return <View style={styles.separator} />;
-}
+// Its neighbours come to it as props, and are no reason to draw it again.
+const Separator = memo(
+  function Separator(): ReactElement {
+    return <View style={styles.separator} />;
+  },
+  () => true,
+);
 
 /** A virtual list whose rows are keyed by position, so new results reuse the rows on screen. */
 export function List<Entry>({ tab = false, restartOn, data, ...rest }: Props<Entry>): ReactElement {
   const list = useRef<FlatList<Entry>>(null);
+  const hasScrolled = useRef(false);
   const padding = useContentPadding(tab);
-  // New results draw one screenful at once, and the rest when the learner's typing leaves time.
-  const isSettled = useDeferredValue(restartOn) === restartOn;
-  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [restartOn]);
+  // New results change one screenful at once, and the rows below it when the learner's typing leaves time.
+  const settled = useDeferredValue(data);
+  useEffect(() => {
+    // Scrolling makes a browser lay the page out, even with nowhere to go.
+    if (hasScrolled.current) list.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [restartOn]);
   return (
     <FlatList
       ref={list}
-      data={isSettled ? data : data.slice(0, SCREENFUL)}
+      data={settled === data ? data : [...data.slice(0, SCREENFUL), ...settled.slice(SCREENFUL, data.length)]}
+      onScroll={({ nativeEvent }) => void (hasScrolled.current = nativeEvent.contentOffset.y > 0)}
       keyExtractor={(_, index) => String(index)}
       initialNumToRender={SCREENFUL}
       maxToRenderPerBatch={6}

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useCallback, type ReactElement } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 
 import { strings } from '@/constants/strings';
@@ -18,6 +18,7 @@ interface Props {
 }
 
 export function SearchField({ label, value, onChange, autoFocus }: Props): ReactElement {
+  const clear = useCallback(() => onChange(''), [onChange]);
   return (
     <>
       <View style={[layout.listRow, styles.box]}>
@@ -34,9 +35,7 @@ export function SearchField({ label, value, onChange, autoFocus }: Props): React
           enterKeyHint="search"
           style={styles.input}
         />
-        {value !== '' && (
-          <IconButton icon="close" aria-label={strings.clearSearch} onPress={() => onChange('')} />
-        )}
+        {value !== '' && <IconButton icon="close" aria-label={strings.clearSearch} onPress={clear} />}
       </View>
       {value.length > MAX_TYPED_LENGTH && <Notice look="almost" text={strings.items.problems.tooLong} />}
     </>

@@ -14,6 +14,7 @@ import { strings } from '@/constants/strings';
 import { color, space } from '@/constants/theme';
 import { now } from '@/services/clock';
 import type { Today } from '@/services/study/today';
+import { useLaunch } from '@/stores/launch';
 import { refreshToday, useToday } from '@/stores/today';
 
 import { LevelComplete } from './components/LevelComplete';
@@ -73,7 +74,8 @@ function Overview({ plan, streak, bestStreak, dueWords, week }: Today): ReactEle
 
 export function HomeScreen(): ReactElement {
   const { today, failed } = useToday();
-  useFocusEffect(useCallback(() => void refreshToday(), []));
+  // The launch loads the day itself.
+  useFocusEffect(useCallback(() => void (useLaunch.getState().phase === 'ready' && refreshToday()), []));
   return (
     <Screen
       tab

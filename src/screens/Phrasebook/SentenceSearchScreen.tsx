@@ -1,4 +1,5 @@
 import { memo, useCallback, useState, type ReactElement } from 'react';
+import type { ListRenderItem } from 'react-native';
 
 import { EmptyState, Waiting } from '@/components/common/EmptyState';
 import { Caption } from '@/components/common/Label';
@@ -15,36 +16,48 @@ import type { Databases } from '@/services/database/databases';
 import { useEntitlement } from '@/stores/entitlement';
 import { useStored } from '@/stores/useStored';
 import type { Phrase } from '@/types/content';
-import type { Segment } from '@/types/session';
 
 import { PhraseRow } from './PhraseRow';
 
 const text = strings.phrasebook;
 
-function markMatches(sentence: string, sought: readonly string[]): Segment[] {
-  const positions = wordsOf(sentence).flatMap((word, at) =>
-    sought.some((start) => word.startsWith(start)) ? [at] : [],
-  );
-  return markWords(sentence, new Set(positions));
+interface Match {
+  phrase: Phrase;
+  sought: readonly string[];
 }
 
-const Results = memo(function Results({
-  query,
-  phrases,
-}: {
+interface Found {
   query: string;
-  phrases: Phrase[];
-}): ReactElement {
-  if (phrases.length === 0)
-    return <EmptyState icon="search-outline" {...(query.trim() ? text.noMatch : text.searchIntro)} />;
+  matches: Match[];
+}
+
+async function find({ content }: Databases, query: string, premium: boolean): Promise<Found> {
   const sought = wordsOf(query);
+  return {
+    query,
+    matches: (await searchPhrases(content, query, premium)).map((phrase) => ({ phrase, sought })),
+  };
+}
+
+const MatchRow = memo(function MatchRow({ phrase, sought }: Match): ReactElement {
+  const positions = wordsOf(phrase.text).flatMap((word, at) =>
+    sought.some((start) => word.startsWith(start)) ? [at] : [],
+  );
+  return <PhraseRow phrase={phrase} segments={markWords(phrase.text, new Set(positions))} />;
+});
+
+const renderMatch: ListRenderItem<Match> = ({ item }) => <MatchRow {...item} />;
+
+const Results = memo(function Results({ query, matches }: Found): ReactElement {
+  if (matches.length === 0)
+    return <EmptyState icon="search-outline" {...(query.trim() ? text.noMatch : text.searchIntro)} />;
   return (
     <List
-      data={phrases}
+      data={matches}
       restartOn={query}
-      renderItem={({ item }) => <PhraseRow phrase={item} segments={markMatches(item.text, sought)} />}
+      renderItem={renderMatch}
       ListFooterComponent={
-        phrases.length === MOST_SEARCH_RESULTS ? (
+        matches.length === MOST_SEARCH_RESULTS ? (
           <Caption centered>{text.firstResults(MOST_SEARCH_RESULTS)}</Caption>
         ) : null
       }
@@ -56,10 +69,7 @@ export function SentenceSearchScreen(): ReactElement {
   const premium = useEntitlement((state) => state.premium);
   const [query, setQuery] = useState('');
   const { value: found, ...status } = useStored(
-    useCallback(
-      async ({ content }: Databases) => ({ query, phrases: await searchPhrases(content, query, premium) }),
-      [query, premium],
-    ),
+    useCallback((open: Databases) => find(open, query, premium), [query, premium]),
   );
   const locked = isLocked('sentenceSearch', premium);
   const pinned = (

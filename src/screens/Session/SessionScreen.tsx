@@ -1,4 +1,4 @@
-import { useLayoutEffect, type ReactElement } from 'react';
+import { useCallback, useLayoutEffect, type ReactElement } from 'react';
 
 import { EmptyState, Waiting } from '@/components/common/EmptyState';
 import { PremiumNeeded } from '@/components/common/PremiumNeeded';
@@ -24,7 +24,7 @@ export function SessionScreen({ route, navigation }: ScreenProps<'Session'>): Re
   const drillAccess = useEntitlement(({ premium }) => drill && premium);
   useLayoutEffect(() => startSession(drill), [drill, drillAccess]);
 
-  const close = (): void => navigation.goBack();
+  const close = useCallback(() => navigation.goBack(), [navigation]);
   if (phase === 'loading') return <Waiting />;
   if (phase === 'running' && session && place)
     return <Runner session={session} place={place} onClose={close} />;

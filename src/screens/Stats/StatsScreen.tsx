@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Waiting } from '@/components/common/EmptyState';
@@ -6,6 +6,7 @@ import { Figures } from '@/components/common/Figures';
 import { Caption, Heading, Label } from '@/components/common/Label';
 import { layout } from '@/components/common/layout';
 import { Screen } from '@/components/common/Screen';
+import { useSecondPass } from '@/components/common/useSecondPass';
 import { strings } from '@/constants/strings';
 import { color } from '@/constants/theme';
 import { now } from '@/services/clock';
@@ -29,14 +30,12 @@ function StatCard({ title, children }: { title: string; children: ReactNode }): 
   );
 }
 
-function Overview({
+const Overview = memo(function Overview({
   words,
   accuracy,
   minutes,
   streak,
   bestStreak,
-  streakHistory,
-  exerciseTotals,
 }: Stats): ReactElement {
   return (
     <>
@@ -64,6 +63,15 @@ function Overview({
           { label: strings.streak.best, value: bestStreak },
         ]}
       />
+    </>
+  );
+});
+
+const Details = memo(function Details({ streakHistory, exerciseTotals }: Stats): ReactElement | null {
+  // These start at the foot of the screen, so the figures above don't wait for them.
+  if (!useSecondPass()) return null;
+  return (
+    <>
       <StatCard title={text.streakHistory}>
         <StreakHistory days={streakHistory} />
       </StatCard>
@@ -80,13 +88,14 @@ function Overview({
       </StatCard>
     </>
   );
-}
+});
 
 export function StatsScreen(): ReactElement {
   const { value: stats, ...status } = useStored(load);
   return (
     <Screen tab title={strings.tabs.Stats}>
       {stats ? <Overview {...stats} /> : <Waiting {...status} />}
+      {stats && <Details {...stats} />}
     </Screen>
   );
 }

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo, useCallback, useMemo, useState, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { View, type ListRenderItem } from 'react-native';
 
 import { Chips } from '@/components/common/Chips';
 import { EmptyState, Waiting } from '@/components/common/EmptyState';
@@ -21,6 +21,7 @@ import { useStored } from '@/stores/useStored';
 
 const text = strings.words;
 const FILTERS = ['all', 'new', 'learning', 'known'] as const;
+type Filter = (typeof FILTERS)[number];
 const STATUS_LOOKS = { new: 'quiet', learning: 'almost', known: 'correct' } as const;
 
 const WordRow = memo(function WordRow({ word }: { word: ListedWord }): ReactElement {
@@ -42,15 +43,34 @@ const WordRow = memo(function WordRow({ word }: { word: ListedWord }): ReactElem
   );
 });
 
+const Filters = memo(function Filters(props: {
+  selected: Filter;
+  onSelect: (filter: Filter) => void;
+}): ReactElement {
+  return (
+    <Chips
+      label={text.filter}
+      values={FILTERS}
+      nameOf={(value) => (value === 'all' ? text.all : text.statuses[value])}
+      {...props}
+    />
+  );
+});
+
+const renderWord: ListRenderItem<ListedWord> = ({ item }) => <WordRow word={item} />;
+
 export function WordsScreen(): ReactElement {
   const level = useSettings((settings) => settings.level);
   const [query, setQuery] = useState('');
-  const [filter, setFilter] = useState<(typeof FILTERS)[number]>('all');
+  const [filter, setFilter] = useState<Filter>('all');
   const { value: words, ...status } = useStored(
     useCallback((open: Databases) => loadWordList(open, level, now()), [level]),
   );
   const search = useMemo(() => createWordSearch(words ?? []), [words]);
-  const shown = search(query).filter((word) => filter === 'all' || word.status === filter);
+  const shown = useMemo(
+    () => search(query).filter((word) => filter === 'all' || word.status === filter),
+    [search, query, filter],
+  );
 
   function showAll(): void {
     setQuery('');
@@ -60,13 +80,7 @@ export function WordsScreen(): ReactElement {
   const pinned = (
     <>
       <SearchField label={text.search} value={query} onChange={setQuery} />
-      <Chips
-        label={text.filter}
-        values={FILTERS}
-        selected={filter}
-        nameOf={(value) => (value === 'all' ? text.all : text.statuses[value])}
-        onSelect={setFilter}
-      />
+      <Filters selected={filter} onSelect={setFilter} />
     </>
   );
   return (
@@ -82,7 +96,7 @@ export function WordsScreen(): ReactElement {
           tab
           restartOn={`${filter} ${query}`}
           data={shown}
-          renderItem={({ item }) => <WordRow word={item} />}
+          renderItem={renderWord}
           ListEmptyComponent={
             <EmptyState
               icon="book-outline"

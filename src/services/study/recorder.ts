@@ -23,9 +23,12 @@ export async function recordAnswer(progress: Transact, session: Session, answer:
     answer,
   );
   await progress(async (sql) => {
+    const [isRepeat, [card]] = await Promise.all([
+      hasAttempt(sql, attempt),
+      readCards(sql, itemType, countsFor, [attempt.itemId]),
+    ]);
     // A double tap, or the retry of a save that did get through.
-    if (await hasAttempt(sql, attempt)) return;
-    const [card] = await readCards(sql, itemType, countsFor, [attempt.itemId]);
+    if (isRepeat) return;
     await saveCard(sql, cardAfter(card));
     await addAttempt(sql, attempt);
     await addStudyTime(sql, studyTime);

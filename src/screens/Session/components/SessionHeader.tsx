@@ -1,4 +1,4 @@
-import { useEffect, useState, type ReactElement } from 'react';
+import { memo, useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from '@/components/common/Button';
@@ -15,6 +15,14 @@ import { setSoundOff, useSound } from '@/stores/sound';
 import type { Place, Session } from '@/types/session';
 
 const TICK_MS = 200;
+
+const Segment = memo(function Segment({ share }: { share: number }): ReactElement {
+  return (
+    <View style={styles.segment}>
+      <View style={[styles.filled, { width: `${share * 100}%` }]} />
+    </View>
+  );
+});
 
 function Progress({
   title,
@@ -43,9 +51,7 @@ function Progress({
         style={styles.bar}
       >
         {shares.map((share, index) => (
-          <View key={index} style={styles.segment}>
-            <View style={[styles.filled, { width: `${share * 100}%` }]} />
-          </View>
+          <Segment key={index} share={share} />
         ))}
       </View>
     </View>
@@ -71,6 +77,17 @@ function Countdown(): ReactElement {
   );
 }
 
+const SoundSwitch = memo(function SoundSwitch(): ReactElement {
+  const turnedOff = useSound((state) => state.turnedOff);
+  return (
+    <IconButton
+      icon={turnedOff ? 'volume-mute-outline' : 'volume-medium-outline'}
+      aria-label={turnedOff ? strings.session.soundOn : strings.session.soundOff}
+      onPress={() => setSoundOff(!turnedOff)}
+    />
+  );
+});
+
 interface Props {
   session: Session;
   place: Place;
@@ -79,7 +96,6 @@ interface Props {
 }
 
 export function SessionHeader({ session: { kind, steps }, place, answered, onClose }: Props): ReactElement {
-  const turnedOff = useSound((state) => state.turnedOff);
   const progress = steps.map(stepProgress);
   const [step, current] = [steps[place.step], progress[place.step]];
   return (
@@ -98,11 +114,7 @@ export function SessionHeader({ session: { kind, steps }, place, answered, onClo
             />
           )
         )}
-        <IconButton
-          icon={turnedOff ? 'volume-mute-outline' : 'volume-medium-outline'}
-          aria-label={turnedOff ? strings.session.soundOn : strings.session.soundOff}
-          onPress={() => setSoundOff(!turnedOff)}
-        />
+        <SoundSwitch />
       </View>
       <AudioNotice />
     </View>
