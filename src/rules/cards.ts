@@ -29,17 +29,21 @@ export function isStudied(card: CardOutline | undefined): boolean {
 }
 
 /** A card is due from the start of its local day. */
-function dueFilter(now: Date): (card: Card) => boolean {
+export function dueFilter(now: Date): (card: Card) => boolean {
   const today = dayOf(now);
-  const tomorrowStarts = startOfNextDay(today);
-  return (card) => isStudied(card) && card.dueAt < tomorrowStarts && (card.gradedOn ?? '') < today;
+  const tomorrowStarts = startOfNextDay(today).getTime();
+  return (card) => isStudied(card) && card.dueAt.getTime() < tomorrowStarts && (card.gradedOn ?? '') < today;
 }
 
 /** The most overdue first: time since the last review, measured in intervals. */
 export function dueCards(cards: readonly Card[], now: Date): Card[] {
   const urgency = (card: Card): number =>
     (now.getTime() - (card.lastReviewedAt ?? card.dueAt).getTime()) / (card.intervalDays * DAY_MS);
-  return cards.filter(dueFilter(now)).sort((a, b) => urgency(b) - urgency(a));
+  return cards
+    .filter(dueFilter(now))
+    .map((card) => ({ card, rank: urgency(card) }))
+    .sort((a, b) => b.rank - a.rank)
+    .map(({ card }) => card);
 }
 
 export function nextDueAt(cards: readonly CardOutline[]): Date | null {

@@ -39,7 +39,7 @@ export function readCards(sql: Sql, itemType: ItemType, now: Date, ids?: readonl
     : readCardsWhere(sql, now, 'itemType = ?', [itemType]);
 }
 
-/** Few enough to read on every visit to Home. `dueCards` has the last word on which are due. */
+/** `dueFilter` has the last word on which are due. */
 export function readPossiblyDueCards(sql: Sql, itemType: ItemType, now: Date): Promise<Card[]> {
   return readCardsWhere(sql, now, `itemType = ? AND ${RESTING} IS NOT TRUE`, restingValues(itemType, now));
 }
@@ -60,9 +60,15 @@ async function readRestingOutlines(sql: Sql, itemType: ItemType, now: Date): Pro
   }));
 }
 
-export async function readCollection(sql: Sql, itemType: ItemType, now: Date): Promise<Collection> {
+/** A caller that has the possibly due cards passes them, since after a long break they are nearly all. */
+export async function readCollection(
+  sql: Sql,
+  itemType: ItemType,
+  now: Date,
+  alreadyRead?: Card[],
+): Promise<Collection> {
   const [possiblyDue, resting] = await Promise.all([
-    readPossiblyDueCards(sql, itemType, now),
+    alreadyRead ?? readPossiblyDueCards(sql, itemType, now),
     readRestingOutlines(sql, itemType, now),
   ]);
   return { possiblyDue, all: [...possiblyDue, ...resting] };

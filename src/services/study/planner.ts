@@ -47,11 +47,17 @@ export async function makePlan(
 }
 
 /** The day's stored plan, built first if this is the first open of the day. */
-export async function planFor(content: Sql, sql: Sql, learner: Learner, now: Date): Promise<DailyPlan> {
+export async function planFor(
+  content: Sql,
+  sql: Sql,
+  learner: Learner,
+  now: Date,
+  possiblyDueWords?: Card[],
+): Promise<DailyPlan> {
   const stored = await readPlan(sql, dayOf(now));
   if (stored) return stored;
   const cards: CardSource = {
-    words: () => readCollection(sql, 'word', now),
+    words: () => readCollection(sql, 'word', now, possiblyDueWords),
     phrases: (ids) => readCards(sql, 'phrase', now, ids),
   };
   const plan = await makePlan(content, cards, learner, now);

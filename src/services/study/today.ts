@@ -1,5 +1,5 @@
-import { dueCards } from '@/rules/cards';
-import { daysUpTo } from '@/rules/days';
+import { dueFilter } from '@/rules/cards';
+import { dayOf, daysUpTo } from '@/rules/days';
 import { streakOn } from '@/rules/streak';
 import type { DailyPlan } from '@/types/plan';
 
@@ -20,13 +20,13 @@ export interface Today {
 
 export function loadToday({ content, progress }: Databases, learner: Learner, now: Date): Promise<Today> {
   return progress(async (sql) => {
-    const plan = await planFor(content, sql, learner, now);
     const [streak, cards, week] = await Promise.all([
       readStreak(sql),
       readPossiblyDueCards(sql, 'word', now),
-      readMinutes(sql, daysUpTo(plan.date, 7)),
+      readMinutes(sql, daysUpTo(dayOf(now), 7)),
     ]);
-    const due = await keepTaught(content, dueCards(cards, now));
+    const plan = await planFor(content, sql, learner, now, cards);
+    const due = await keepTaught(content, cards.filter(dueFilter(now)));
     return { plan, streak: streakOn(streak, plan.date), bestStreak: streak.best, dueWords: due.length, week };
   });
 }
