@@ -60,11 +60,11 @@ const Navigation = memo(function Navigation({ onboarding }: { onboarding: boolea
 /** Until the databases are `ready`, the tabs are built unseen and in slices, so that the two waits overlap. */
 export function RootStack({ ready }: { ready: boolean }): ReactElement {
   const onboarding = useSettings((settings) => ready && !settings.onboardingDone);
-  const isBuilding = useSecondPass();
+  const isSecondPass = useSecondPass();
   useUpkeep(ready);
   return (
     <View aria-hidden={!ready} style={[layout.fill, !ready && styles.unseen]}>
-      {(isBuilding || ready) && <Navigation onboarding={onboarding} />}
+      {(isSecondPass || ready) && <Navigation onboarding={onboarding} />}
     </View>
   );
 }

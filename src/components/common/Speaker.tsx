@@ -25,7 +25,6 @@ export const Speaker = memo(function Speaker({ asset, text, rate, large }: Props
   return (
     <Tappable
       aria-label={text ? strings.audio.play(text) : strings.audio.playHidden}
-
       onPress={() => void play(asset, rate)}
       style={[layout.center, styles.speaker, large && styles.large, filled && styles.filled]}
     >
